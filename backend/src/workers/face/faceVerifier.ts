@@ -1,0 +1,28 @@
+export type PhotoProblem = 'no_face' | 'several_faces' | 'too_dark';
+
+/** The enrolment photos of one driver, as absolute paths of immutable JPEG files. */
+export interface Enrolment {
+  driverId: string;
+  photoPaths: string[];
+}
+
+export interface VerificationRequest {
+  selfiePath: string;
+  claimedDriverId: string;
+  /** Every enrolled, active driver, the claimed driver included. */
+  enrolments: Enrolment[];
+}
+
+export type VerificationResult =
+  | { status: 'passed'; distance: number }
+  | { status: 'failed'; reason: PhotoProblem | 'no_match'; distance: number | null };
+
+/** A method rejects when the worker crashes or exceeds its timeout; the next call gets a new worker. */
+export interface FaceVerifier {
+  verifySelfie(request: VerificationRequest): Promise<VerificationResult>;
+  /** Resolves to null when the photo shows exactly one usable face. */
+  findPhotoProblem(photoPath: string): Promise<PhotoProblem | null>;
+  /** Computes the embeddings of `enrolments` ahead of the first check, without delaying a check. */
+  prepareEnrolments(enrolments: Enrolment[]): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,20 @@
+import type { Unsubscribe } from './types';
+
+export interface NotificationContent {
+  title: string;
+  body: string;
+}
+
+export interface Notifier {
+  /** Resolves whether or not the driver allows notifications. */
+  requestPermission(): Promise<void>;
+  /** Starts Android's foreground service or updates its text. Call it only while the app is active. */
+  showDutyNotification(content: NotificationContent): Promise<void>;
+  removeDutyNotification(): Promise<void>;
+  /** Plays a sound, and replaces an earlier notification for `tripId`. */
+  showTripNotification(tripId: string, content: NotificationContent): Promise<void>;
+  /** Also delivers a press that launched the app or arrived while there was no listener. */
+  subscribeToTripPresses(listener: (tripId: string) => void): Unsubscribe;
+  isBatteryOptimizationEnabled(): Promise<boolean>;
+  openBatterySettings(): Promise<void>;
+}
