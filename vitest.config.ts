@@ -6,6 +6,8 @@ export default defineConfig({
       '{contracts,backend,admin,dev}/test/**/*.test.ts',
       'driver/test/{services,config}/**/*.test.ts',
     ],
+    // Workers inherit this flag, so they can load TypeScript.
+    execArgv: ['--import', 'tsx'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },
