@@ -23,8 +23,10 @@ export const ERROR_MESSAGES = {
   face_check_required: 'Take a new selfie to start duty.',
   face_check_locked: 'Contact office',
   already_on_duty: 'You are already on duty.',
+  still_on_duty: 'End duty before you sign out.',
   not_on_duty: 'Start duty first.',
   on_break: 'Resume from your break first.',
+  not_on_break: 'You are already back online.',
   session_ended: 'This duty had already ended.',
 
   trip_in_progress: 'Finish your current trip first.',

@@ -70,9 +70,10 @@ export const tripCodeRequestSchema = z.object({
 });
 export type TripCodeRequest = z.infer<typeof tripCodeRequestSchema>;
 
-/** An error response. A rejected duty write adds the current `session`; a trip write, the current `trip`. */
+/** An error response with the current `session` or `trip` of a rejected write, or the number to call. */
 export const rejectionSchema = errorResponseSchema.extend({
   session: dutySessionSchema.optional(),
   trip: tripSchema.optional(),
+  officePhone: z.string().optional(),
 });
 export type Rejection = z.infer<typeof rejectionSchema>;

@@ -1,0 +1,78 @@
+import type { Adapters } from '../adapters';
+import type { AccountContext, ServiceLifecycle } from './accountContext';
+import { type ApiDependencies, createApiClient, type Credentials } from './apiClient';
+import { createDutyService, DUTY_KEY, type DutyService } from './duty';
+import { createNoticeService } from './notices';
+import { createOutbox } from './outbox/outbox';
+import { createProfileService, type Identity, PROFILE_KEY, type ProfileService, STATS_KEY } from './profile';
+import { createQueryCache } from './queryCache';
+import { createRealtime } from './realtime';
+import { createSyncService } from './sync';
+import { createTripService, TRIPS_KEY, type TripService } from './trips';
+
+/** What tracking, Talk and expenses are built on. */
+export interface CoreServices extends AccountContext {
+  duty: DutyService;
+  profile: ProfileService;
+  trips: TripService;
+}
+
+/** The services of one driver. Their storage keys contain the driver's id, so drivers share no data. */
+export interface Account extends CoreServices {
+  restore(): Promise<void>;
+  start(): void;
+  stop(): Promise<void>;
+}
+
+const OUTBOX_AFFECTED_KEYS = [DUTY_KEY, TRIPS_KEY, STATS_KEY, PROFILE_KEY];
+
+export function createAccount(
+  adapters: Adapters,
+  apiDependencies: ApiDependencies,
+  identity: Identity,
+  credentials: Credentials,
+): Account {
+  const { apiUrl, clock, connection } = apiDependencies;
+  const { keyValueStore } = adapters;
+  const driverId = identity.driver.id;
+
+  const api = createApiClient(apiDependencies, credentials);
+  const realtime = createRealtime(apiUrl, credentials);
+  const queryCache = createQueryCache(keyValueStore, driverId);
+  const notices = createNoticeService(keyValueStore, driverId);
+  const outbox = createOutbox({
+    keyValueStore,
+    driverId,
+    sendEntry: (entry) => (entry.type === 'trip_code' ? trips.sendEntry(entry) : duty.sendEntry(entry)),
+    refreshReads: () => OUTBOX_AFFECTED_KEYS.forEach((key) => void queryCache.refresh([key])),
+  });
+  const context = { driverId, adapters, api, clock, connection, notices, outbox, queryCache, realtime };
+
+  const duty: DutyService = createDutyService(context, () => trips.hasTripInProgress());
+  const trips: TripService = createTripService(context, duty.requireSession);
+  const core = { ...context, duty, trips, profile: createProfileService(context, identity) };
+
+  // Restored in this order: the outbox precedes the cache, so that a session with a pending End duty
+  // never appears open.
+  const lifecycles: ServiceLifecycle[] = [
+    outbox,
+    notices,
+    duty,
+    queryCache,
+    createSyncService(core),
+    realtime,
+  ];
+
+  return {
+    ...core,
+    async restore() {
+      for (const service of lifecycles) await service.restore?.();
+    },
+    start() {
+      for (const service of lifecycles) service.start?.();
+    },
+    async stop() {
+      await Promise.allSettled(lifecycles.map((service) => service.stop?.()));
+    },
+  };
+}
