@@ -7,12 +7,15 @@ const LIGHT_PALETTE = {
   primary: BRAND_COLORS.gold,
   onPrimary: BRAND_COLORS.navy,
   primaryTint: '#F6F0CF',
+  /** The strongest color that is readable on `background`. */
+  accent: BRAND_COLORS.navy,
   secondary: BRAND_COLORS.navy,
   onSecondary: BRAND_COLORS.white,
   background: '#F4F6FA',
   surface: BRAND_COLORS.white,
   raised: '#EEF2F7',
   border: '#E2E8F0',
+  disabled: '#E2E8F0',
   text: BRAND_COLORS.navy,
   muted: '#556379',
   success: '#166534',
@@ -34,12 +37,14 @@ const DARK_PALETTE: Palette = {
   primary: BRAND_COLORS.gold,
   onPrimary: BRAND_COLORS.navy,
   primaryTint: '#FFD70014',
+  accent: BRAND_COLORS.gold,
   secondary: '#334155',
   onSecondary: BRAND_COLORS.white,
   background: BRAND_COLORS.navy,
   surface: '#1E293B',
   raised: '#2B394F',
   border: '#334155',
+  disabled: '#2B394F',
   text: BRAND_COLORS.white,
   muted: '#A9B6C9',
   success: '#86EFAC',
@@ -83,11 +88,14 @@ export const TYPOGRAPHY = {
   figureLarge: { fontFamily: extraBold, fontSize: 56, lineHeight: 68, letterSpacing: -1.5 },
   figure: { fontFamily: extraBold, fontSize: 42, lineHeight: 52, letterSpacing: -1 },
   title: { fontFamily: extraBold, fontSize: 28, lineHeight: 36, letterSpacing: -0.5 },
+  key: { fontFamily: bold, fontSize: 24, lineHeight: 30 },
   heading: { fontFamily: extraBold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   button: { fontFamily: extraBold, fontSize: 17, lineHeight: 22 },
   row: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: medium, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: bold, fontSize: 15, lineHeight: 21 },
+  notice: { fontFamily: medium, fontSize: 14, lineHeight: 20 },
+  noticeStrong: { fontFamily: bold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: bold, fontSize: 13, lineHeight: 18 },
   chip: { fontFamily: bold, fontSize: 12, lineHeight: 16 },
@@ -103,7 +111,7 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-export const SPACING = { gutter: 20, gap: 12, target: 48, control: 58 } as const;
+export const SPACING = { gutter: 20, target: 48, control: 58, header: 64 } as const;
 
 export const RADII = { tile: 14, control: 20, card: 24, hero: 28, panel: 36 } as const;
 

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useSalon } from '../hooks/useProfile';
+import { Button, type ButtonProps } from './Button';
+import { IconButton } from './IconButton';
+import { useOpenLink } from './useOpenLink';
+
+export function useCallOffice(): () => void {
+  const { officePhone } = useSalon();
+  return useOpenLink(
+    (links) => links.dialPhoneNumber(officePhone),
+    `This phone could not start the call. The office's number is ${officePhone}.`,
+  );
+}
+
+type CallOfficeButtonProps = Partial<Pick<ButtonProps, 'label' | 'variant' | 'className'>>;
+
+export function CallOfficeButton({
+  label = 'Call office',
+  ...buttonProps
+}: CallOfficeButtonProps): ReactElement {
+  const callOffice = useCallOffice();
+  return <Button icon="call" label={label} onPress={callOffice} {...buttonProps} />;
+}
+
+export function CallOfficeIconButton(): ReactElement {
+  const callOffice = useCallOffice();
+  return <IconButton icon="call-outline" label="Call the office" onPress={callOffice} />;
+}

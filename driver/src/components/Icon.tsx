@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import type { ColorName } from '../constants/tokens';
+import { useColors } from '../context/ThemeContext';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Hidden from screen readers: the adjacent text or the parent's label carries the meaning. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+  const colors = useColors();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}
