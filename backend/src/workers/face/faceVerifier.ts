@@ -19,10 +19,14 @@ export type VerificationResult =
 
 /** A method rejects when the worker crashes or exceeds its timeout; the next call gets a new worker. */
 export interface FaceVerifier {
+  /** Also rejects when the selfie cannot be decoded or the claimed driver has no usable enrolment photo. */
   verifySelfie(request: VerificationRequest): Promise<VerificationResult>;
   /** Resolves to null when the photo shows exactly one usable face. */
   findPhotoProblem(photoPath: string): Promise<PhotoProblem | null>;
-  /** Computes the embeddings of `enrolments` ahead of the first check, without delaying a check. */
+  /**
+   * Computes the embeddings of `enrolments` ahead of the first check. If photos are unusable, it prepares the
+   * others and then rejects with their paths.
+   */
   prepareEnrolments(enrolments: Enrolment[]): Promise<void>;
   close(): Promise<void>;
 }
