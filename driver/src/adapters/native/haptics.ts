@@ -1,0 +1,19 @@
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
+import type { HapticPattern, Haptics } from '../haptics';
+
+const PATTERN_PLAYERS: Record<HapticPattern, () => Promise<void>> = {
+  selection: () => selectionAsync(),
+  impact: () => impactAsync(ImpactFeedbackStyle.Medium),
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
+};
+
+export const haptics: Haptics = {
+  play: (pattern) => void PATTERN_PLAYERS[pattern](),
+};
