@@ -7,7 +7,7 @@ export default defineConfig({
       'driver/test/{services,config}/**/*.test.ts',
     ],
     // Workers inherit this flag, so they can load TypeScript.
-    execArgv: ['--import', 'tsx'],
+    execArgv: ['--import', new URL('backend/test/support/registerTsx.js', import.meta.url).href],
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },
