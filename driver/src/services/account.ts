@@ -8,6 +8,7 @@ import { createProfileService, type Identity, PROFILE_KEY, type ProfileService, 
 import { createQueryCache } from './queryCache';
 import { createRealtime } from './realtime';
 import { createSyncService } from './sync';
+import { createTalkService, type TalkService } from './talk/talk';
 import { createTripService, TRIPS_KEY, type TripService } from './trips';
 
 /** What tracking, Talk and expenses are built on. */
@@ -19,6 +20,7 @@ export interface CoreServices extends AccountContext {
 
 /** The services of one driver. Their storage keys contain the driver's id, so drivers share no data. */
 export interface Account extends CoreServices {
+  talk: TalkService;
   restore(): Promise<void>;
   start(): void;
   stop(): Promise<void>;
@@ -51,6 +53,7 @@ export function createAccount(
   const duty: DutyService = createDutyService(context, () => trips.hasTripInProgress());
   const trips: TripService = createTripService(context, duty.requireSession);
   const core = { ...context, duty, trips, profile: createProfileService(context, identity) };
+  const features = { talk: createTalkService(core) };
 
   // Restored in this order: the outbox precedes the cache, so that a session with a pending End duty
   // never appears open.
@@ -60,11 +63,13 @@ export function createAccount(
     duty,
     queryCache,
     createSyncService(core),
+    ...Object.values(features),
     realtime,
   ];
 
   return {
     ...core,
+    ...features,
     async restore() {
       for (const service of lifecycles) await service.restore?.();
     },
