@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../../adapters/types';
 import { createPersistedStore, getStorageKey } from '../persistedStore';
 import type { TrackPoint } from './pointFilter';
 
-/** About 1.1 MB of the 6 MB that AsyncStorage holds on Android. */
+/** About 1.2 MB of the 6 MB that AsyncStorage holds on Android. */
 export const MAX_QUEUED_POINT_COUNT = 30_000;
 export const CHUNK_SIZE = 50;
 
