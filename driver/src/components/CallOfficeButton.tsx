@@ -4,8 +4,7 @@ import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 import { useOpenLink } from './useOpenLink';
 
-export function useCallOffice(): () => void {
-  const { officePhone } = useSalon();
+export function useCallOffice(officePhone: string): () => void {
   return useOpenLink(
     (links) => links.dialPhoneNumber(officePhone),
     `This phone could not start the call. The office's number is ${officePhone}.`,
@@ -18,11 +17,11 @@ export function CallOfficeButton({
   label = 'Call office',
   ...buttonProps
 }: CallOfficeButtonProps): ReactElement {
-  const callOffice = useCallOffice();
+  const callOffice = useCallOffice(useSalon().officePhone);
   return <Button icon="call" label={label} onPress={callOffice} {...buttonProps} />;
 }
 
 export function CallOfficeIconButton(): ReactElement {
-  const callOffice = useCallOffice();
+  const callOffice = useCallOffice(useSalon().officePhone);
   return <IconButton icon="call-outline" label="Call the office" onPress={callOffice} />;
 }

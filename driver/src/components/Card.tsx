@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 const VARIANT_CLASSES = {
   default: 'rounded-card border border-border bg-surface p-4',
   highlighted: 'rounded-card border-2 border-primary bg-surface p-[15px]',
+  dense: 'rounded-card border border-border bg-surface py-3.5 pl-3.5 pr-1.5',
   muted: 'rounded-card border border-border p-4',
 } as const;
 

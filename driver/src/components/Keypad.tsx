@@ -40,7 +40,7 @@ export function Keypad({ value, maxLength, onChange, isDisabled = false }: Keypa
         onPress={() => changeValue(value + digit)}
         className={clsx(keyClass, 'bg-surface')}
       >
-        <Text variant="key">{digit}</Text>
+        <Text variant="subtitle">{digit}</Text>
       </Pressable>
     );
   }

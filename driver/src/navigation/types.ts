@@ -1,11 +1,11 @@
-import type { TripAction } from '@amberlane/contracts';
+import type { DutySession, TripAction, TripScope } from '@amberlane/contracts';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Home: undefined;
-  Trips: undefined;
+  Trips: { scope: TripScope } | undefined;
   Talk: undefined;
   Expenses: undefined;
   Profile: undefined;
@@ -19,7 +19,7 @@ export type RootStackParamList = {
   TripCode: { tripId: string; action: TripAction };
   StartDuty: undefined;
   EndDuty: undefined;
-  DutySummary: { distanceKm: number; workedDurationMs: number; tripCount: number };
+  DutySummary: { session: DutySession & { endOdometerKm: number; endedAt: string }; tripCount: number };
   ScanExpense: undefined;
   ExpenseDetail: { expenseId: string };
 };

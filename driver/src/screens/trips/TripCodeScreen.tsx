@@ -1,0 +1,96 @@
+import {
+  ERROR_MESSAGES,
+  type ErrorCode,
+  type Trip,
+  type TripAction,
+  validateTripAction,
+} from '@amberlane/contracts';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { CallOfficeButton, CallOfficeIconButton } from '../../components/CallOfficeButton';
+import { EmptyState } from '../../components/EmptyState';
+import { StackHeader } from '../../components/Header';
+import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { SuccessConfirmation } from '../../components/SuccessConfirmation';
+import { useDriverActivity } from '../../hooks/useDuty';
+import { useSubmitCode, useTrip } from '../../hooks/useTrips';
+import type { RootScreenProps } from '../../navigation/types';
+import { CodeForm } from './CodeForm';
+import { TRIP_ACTION_LABELS, TRIP_LOCKED_MESSAGE } from './tripPresentation';
+
+function getConfirmationText(trip: Trip, action: TripAction): { title: string; message: string } {
+  return action === 'start'
+    ? { title: 'Trip started', message: `Take ${trip.passengerName} to ${trip.dropArea}.` }
+    : { title: 'Trip completed', message: `${trip.passengerName} has arrived at ${trip.dropArea}.` };
+}
+
+export function TripCodeScreen({ navigation, route }: RootScreenProps<'TripCode'>): ReactElement {
+  const { tripId, action } = route.params;
+  const trip = useTrip(tripId).data;
+  const activity = useDriverActivity();
+  const { data: isCodeCorrect, isPending, mutateAsync: submitCode } = useSubmitCode();
+
+  function closeScreen(): void {
+    if (action === 'start') navigation.popTo('TripDetail', { tripId });
+    else navigation.popTo('Tabs');
+  }
+
+  function renderContent(): ReactElement {
+    if (!trip) return <BlockedAction errorCode="not_found" onBack={navigation.goBack} />;
+    // A correct code changes the trip's status just before the submission resolves.
+    const errorCode = isPending ? null : validateTripAction(trip, action, activity);
+    if (errorCode === 'trip_locked') return <LockedTrip />;
+    if (errorCode) return <BlockedAction errorCode={errorCode} onBack={navigation.goBack} />;
+    return <CodeForm trip={trip} action={action} onSubmit={(code) => submitCode({ tripId, action, code })} />;
+  }
+
+  return (
+    <Screen isDark>
+      {trip && isCodeCorrect ? (
+        <SuccessConfirmation {...getConfirmationText(trip, action)} onDone={closeScreen} />
+      ) : (
+        <>
+          <StackHeader title={TRIP_ACTION_LABELS[action]} trailing={<CallOfficeIconButton />} />
+          {renderContent()}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function LockedTrip(): ReactElement {
+  return (
+    <>
+      <ScreenBody>
+        <EmptyState
+          icon="lock-closed"
+          tone="error"
+          title={TRIP_LOCKED_MESSAGE}
+          message="The office can check the code with your passenger and unlock this trip."
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        <CallOfficeButton />
+      </ScreenFooter>
+    </>
+  );
+}
+
+/** The office changed the trip or ended the duty while this screen was open. */
+function BlockedAction({ errorCode, onBack }: { errorCode: ErrorCode; onBack(): void }): ReactElement {
+  return (
+    <>
+      <ScreenBody>
+        <EmptyState
+          icon="alert-circle"
+          tone="warning"
+          title="You can't enter a code now"
+          message={ERROR_MESSAGES[errorCode]}
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        <Button label="Back to trip" onPress={onBack} />
+      </ScreenFooter>
+    </>
+  );
+}
