@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { getErrorMessage, isConnectionError } from '../../utils/appError';
+
+export function ConnectionNeededBanner({ detail }: { detail: string }): ReactElement {
+  return <Banner tone="warning" icon="cloud-offline" title="Connection needed" detail={detail} />;
+}
+
+interface RequestErrorBannerProps {
+  error: Error;
+  /** What the driver can do next, or what has been kept. */
+  detail: string;
+}
+
+export function RequestErrorBanner({ error, detail }: RequestErrorBannerProps): ReactElement {
+  if (isConnectionError(error)) return <ConnectionNeededBanner detail={detail} />;
+  return <Banner tone="error" title={getErrorMessage(error)} detail={detail} />;
+}

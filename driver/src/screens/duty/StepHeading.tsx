@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
+
+export interface StepHeadingProps {
+  title: string;
+  message: string;
+}
+
+export function StepHeading({ title, message }: StepHeadingProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
+  return (
+    <View aria-live="polite" className="gap-0.5 pb-1">
+      <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>
+        {title}
+      </Text>
+      <Text color="muted">{message}</Text>
+    </View>
+  );
+}
