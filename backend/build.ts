@@ -1,0 +1,20 @@
+import { build } from 'esbuild';
+
+await build({
+  // The workers are loaded by a path relative to server.js, so all three files share one directory.
+  entryPoints: {
+    server: 'src/server.ts',
+    faceWorker: 'src/workers/face/faceWorker.ts',
+    receiptWorker: 'src/workers/receipt/receiptWorker.ts',
+  },
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  packages: 'external',
+  // contracts is TypeScript source, which Node cannot import, so it is the one package that gets inlined.
+  alias: { '@amberlane/contracts': '../contracts/src/index.ts' },
+  logLevel: 'info',
+});
