@@ -44,6 +44,7 @@ export const ERROR_MESSAGES = {
   clip_too_short: 'Too short. Hold the button while you speak.',
   clip_too_long: 'A clip can last at most 60 seconds.',
 
+  photo_required: 'Add a photo of the bill.',
   amount_required: 'Enter the amount.',
   amount_not_numeric: 'Use digits only, like 120.50.',
   amount_ambiguous: 'The comma could mean thousands or decimals. Type it like 1250 or 1.25.',

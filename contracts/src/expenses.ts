@@ -97,7 +97,7 @@ export type Expense = z.infer<typeof expenseSchema>;
 export const expensePageSchema = createPageSchema(expenseSchema);
 
 const expenseFieldsSchema = z.object({
-  type: z.enum(EXPENSE_TYPES),
+  type: z.enum(EXPENSE_TYPES, 'Choose fuel, parking or toll.'),
   amount: amountInputSchema,
   billDate: dateSchema,
   note: createTextSchema(MAX_EXPENSE_NOTE_LENGTH).optional(),

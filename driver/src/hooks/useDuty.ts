@@ -1,11 +1,4 @@
-import {
-  type DriverActivity,
-  type DutySession,
-  type DutyState,
-  getDutyState,
-  type StartDutyRequest,
-  type Vehicle,
-} from '@amberlane/contracts';
+import { type DriverActivity, type DutySession, type DutyState, getDutyState } from '@amberlane/contracts';
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useAccount } from '../context/ServicesContext';
@@ -29,14 +22,6 @@ export function useDriverActivity(): DriverActivity {
 
 export function useIsTrackingSuspended(): boolean {
   return useStore(useAccount().duty.store, (status) => status.isTrackingSuspended);
-}
-
-export function useLookUpVehicle(): UseMutationResult<Vehicle, Error, string> {
-  return useMutation({ mutationFn: useAccount().duty.lookUpVehicle });
-}
-
-export function useStartDuty(): UseMutationResult<void, Error, StartDutyRequest> {
-  return useMutation({ mutationFn: useAccount().duty.startDuty });
 }
 
 export function useStartBreak(): UseMutationResult<void, Error, void> {

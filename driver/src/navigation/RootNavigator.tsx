@@ -12,6 +12,9 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { DutySummaryScreen } from '../screens/duty/DutySummaryScreen';
 import { EndDutyScreen } from '../screens/duty/EndDutyScreen';
 import { StartDutyScreen } from '../screens/duty/StartDutyScreen';
+import { ExpenseDetailScreen } from '../screens/expenses/ExpenseDetailScreen';
+import { ScanExpenseScreen } from '../screens/expenses/ScanExpenseScreen';
+import { SpeakerBar } from '../screens/talk/SpeakerBar';
 import { TripCodeScreen } from '../screens/trips/TripCodeScreen';
 import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
 import { TabNavigator } from './TabNavigator';
@@ -53,7 +56,10 @@ export function RootNavigator(): ReactElement | null {
           <Stack.Screen name="DutySummary" component={DutySummaryScreen} />
           <Stack.Screen name="TripDetail" component={TripDetailScreen} />
           <Stack.Screen name="TripCode" component={TripCodeScreen} />
+          <Stack.Screen name="ScanExpense" component={ScanExpenseScreen} />
+          <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
         </RootStack>
+        <SpeakerBar />
       </Portal.Host>
     </AccountProvider>
   );

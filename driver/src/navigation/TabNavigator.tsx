@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect } from 'react';
 import { useAdapters } from '../context/ServicesContext';
+import { useUnreadExpenseCount } from '../hooks/useExpenses';
 import { useNotices } from '../hooks/useNotices';
+import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { TalkScreen } from '../screens/talk/TalkScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
 import { TabBar } from './TabBar';
 import type { RootScreenProps, TabParamList } from './types';
@@ -13,6 +16,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>): ReactElement {
   const { notifier } = useAdapters();
   const noticeCount = useNotices().length;
+  const unreadExpenseCount = useUnreadExpenseCount();
 
   // This navigator stays mounted under every other signed-in screen.
   useEffect(
@@ -27,6 +31,8 @@ export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>): ReactElem
     >
       <Tab.Screen name="Home" component={HomeScreen} options={{ tabBarBadge: noticeCount }} />
       <Tab.Screen name="Trips" component={TripsScreen} />
+      <Tab.Screen name="Talk" component={TalkScreen} />
+      <Tab.Screen name="Expenses" component={ExpensesScreen} options={{ tabBarBadge: unreadExpenseCount }} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

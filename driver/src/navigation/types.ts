@@ -20,7 +20,7 @@ export type RootStackParamList = {
   StartDuty: undefined;
   EndDuty: undefined;
   DutySummary: { session: DutySession & { endOdometerKm: number; endedAt: string }; tripCount: number };
-  ScanExpense: undefined;
+  ScanExpense: { draftId: string };
   ExpenseDetail: { expenseId: string };
 };
 

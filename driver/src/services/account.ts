@@ -2,6 +2,7 @@ import type { Adapters } from '../adapters';
 import type { AccountContext, ServiceLifecycle } from './accountContext';
 import { type ApiDependencies, createApiClient, type Credentials } from './apiClient';
 import { createDutyService, DUTY_KEY, type DutyService } from './duty';
+import { createExpenseService, type ExpenseService } from './expenses/expenses';
 import { createNoticeService } from './notices';
 import { createOutbox } from './outbox/outbox';
 import { createProfileService, type Identity, PROFILE_KEY, type ProfileService, STATS_KEY } from './profile';
@@ -9,6 +10,8 @@ import { createQueryCache } from './queryCache';
 import { createRealtime } from './realtime';
 import { createSyncService } from './sync';
 import { createTalkService, type TalkService } from './talk/talk';
+import { createTracker, type Tracker } from './tracking/tracker';
+import { createTripNotifications } from './tripNotifications';
 import { createTripService, TRIPS_KEY, type TripService } from './trips';
 
 /** What tracking, Talk and expenses are built on. */
@@ -20,7 +23,9 @@ export interface CoreServices extends AccountContext {
 
 /** The services of one driver. Their storage keys contain the driver's id, so drivers share no data. */
 export interface Account extends CoreServices {
+  expenses: ExpenseService;
   talk: TalkService;
+  tracker: Tracker;
   restore(): Promise<void>;
   start(): void;
   stop(): Promise<void>;
@@ -53,7 +58,11 @@ export function createAccount(
   const duty: DutyService = createDutyService(context, () => trips.hasTripInProgress());
   const trips: TripService = createTripService(context, duty.requireSession);
   const core = { ...context, duty, trips, profile: createProfileService(context, identity) };
-  const features = { talk: createTalkService(core) };
+  const features = {
+    expenses: createExpenseService(core),
+    talk: createTalkService(core),
+    tracker: createTracker(core),
+  };
 
   // Restored in this order: the outbox precedes the cache, so that a session with a pending End duty
   // never appears open.
@@ -63,6 +72,7 @@ export function createAccount(
     duty,
     queryCache,
     createSyncService(core),
+    createTripNotifications(core),
     ...Object.values(features),
     realtime,
   ];

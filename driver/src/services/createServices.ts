@@ -43,9 +43,13 @@ export function createServices(adapters: Adapters, { apiUrl }: ServicesConfig): 
       }
       await auth.restore();
     },
-    async handlePositions() {
+    async handlePositions(positions) {
       const state = await auth.restore();
       if (state.status === 'signed_out') await adapters.locationProvider.stopUpdates();
+      if (state.status !== 'signed_in') return;
+      await state.account.tracker.handlePositions(positions);
+      // A headless launch has no retry timer, so each location event is a retry.
+      if (!isStarted) await state.account.outbox.drain().catch(() => undefined);
     },
   };
 }

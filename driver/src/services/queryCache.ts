@@ -14,6 +14,9 @@ const FAILED_QUERY_REFETCH_INTERVAL_MS = 30_000;
 // Keeps the cache far below Android's limit of 2 MB for one value.
 const MAX_PERSISTED_PAGE_COUNT = 5;
 
+/** Nothing refreshes a single record once its screen closes, so it must not outlive the screen. */
+export const UNLISTED_RECORD_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
+
 /** The read cache of one driver. */
 export interface QueryCache {
   client: QueryClient;

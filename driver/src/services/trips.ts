@@ -15,7 +15,7 @@ import {
 } from '@amberlane/contracts';
 import { type QueryObserverOptions, replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
-import { assertValid, createRuleError, getRejection } from '../utils/appError';
+import { assertValid, createRuleError, getRejection, ignoreNotFound } from '../utils/appError';
 import type { AccountContext } from './accountContext';
 import { applyEntriesToTrip } from './outbox/applyEntries';
 import type { TripCodeEntry } from './outbox/entries';
@@ -27,6 +27,7 @@ import {
   replacePagedItem,
 } from './pagedQuery';
 import type { ReadonlyStore } from './persistedStore';
+import { UNLISTED_RECORD_OPTIONS } from './queryCache';
 
 export const TRIPS_KEY = 'trips';
 const LIST_KEY = [TRIPS_KEY, 'list'];
@@ -45,6 +46,7 @@ export interface TripService {
   getListOptions(scope: TripScope): PagedQueryOptions<Trip>;
   /** For a trip that no cached list holds. The data is null when the trip is not this driver's. */
   getDetailOptions(tripId: string): QueryObserverOptions<Trip | null>;
+  fetchTrip(tripId: string): Promise<Trip | null>;
   isTripListed(tripId: string): boolean;
   hasTripInProgress(): boolean;
   /** Checks `code` against the cached digest, queues the attempt, and resolves to whether it matched. */
@@ -83,6 +85,11 @@ export function createTripService(context: AccountContext, requireSession: () =>
     await queryCache.save();
   }
 
+  async function fetchTrip(tripId: string, signal?: AbortSignal): Promise<Trip | null> {
+    await outbox.drain();
+    return api.get(`/trips/${tripId}`, tripSchema, { signal }).catch(ignoreNotFound);
+  }
+
   function hasTripInProgress(): boolean {
     return store.getState().some((trip) => trip.status === 'in_progress');
   }
@@ -117,18 +124,11 @@ export function createTripService(context: AccountContext, requireSession: () =>
         });
       }),
     getDetailOptions: (tripId) => ({
+      ...UNLISTED_RECORD_OPTIONS,
       queryKey: [...DETAIL_KEY, tripId],
-      async queryFn({ signal }) {
-        await outbox.drain();
-        return api.get(`/trips/${tripId}`, tripSchema, { signal }).catch((error: unknown) => {
-          if (getRejection(error)?.code === 'not_found') return null;
-          throw error;
-        });
-      },
-      // Nothing refreshes this query once its screen closes, so it must not outlive the screen.
-      gcTime: 0,
-      meta: { isPersisted: false },
+      queryFn: ({ signal }) => fetchTrip(tripId, signal),
     }),
+    fetchTrip,
     isTripListed: (tripId) => getListedTrips().some(({ id }) => id === tripId),
     hasTripInProgress,
     async submitCode(tripId, action, code) {

@@ -44,6 +44,12 @@ export function getRejection(error: unknown): Rejection | undefined {
   return error instanceof AppError && error.kind === 'rejected' ? error.rejection : undefined;
 }
 
+/** A `catch` handler that turns `not_found` into null and rethrows every other error. */
+export function ignoreNotFound(error: unknown): null {
+  if (getRejection(error)?.code === 'not_found') return null;
+  throw error;
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof AppError ? error.message : 'Something went wrong on this phone. Try again.';
 }

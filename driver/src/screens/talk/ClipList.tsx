@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { ResourceView } from '../../components/ResourceView';
 import { SCREEN_CONTENT_CLASS } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
-import { SkeletonRow } from '../../components/Skeleton';
+import { SkeletonCards } from '../../components/SkeletonCards';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import { useUnsentClips, useVoiceClips } from '../../hooks/useTalk';
@@ -39,7 +39,7 @@ export function ClipList(): ReactElement {
       ListEmptyComponent={
         <ResourceView
           resource={voiceClips}
-          skeleton={<ClipListSkeleton />}
+          skeleton={<SkeletonCards count={3} />}
           errorTitle="Could not load the clips"
         >
           {() => unsentClips.length === 0 && <EmptyHistory />}
@@ -47,14 +47,6 @@ export function ClipList(): ReactElement {
       }
     />
   );
-}
-
-export function ClipListSkeleton(): ReactElement[] {
-  return [0, 1, 2].map((index) => (
-    <Card key={index}>
-      <SkeletonRow />
-    </Card>
-  ));
 }
 
 function EmptyHistory(): ReactElement {

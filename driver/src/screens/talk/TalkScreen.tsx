@@ -5,11 +5,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen, ScreenBody } from '../../components/Screen';
+import { SkeletonCards } from '../../components/SkeletonCards';
 import { StatusChip } from '../../components/StatusChip';
 import { useDutySession } from '../../hooks/useDuty';
 import { useIsChannelConnected } from '../../hooks/useTalk';
 import type { TabScreenProps } from '../../navigation/types';
-import { ClipList, ClipListSkeleton } from './ClipList';
+import { ClipList } from './ClipList';
 import { TalkPanel } from './TalkPanel';
 
 export function TalkScreen({ navigation }: TabScreenProps<'Talk'>): ReactElement {
@@ -29,7 +30,11 @@ export function TalkScreen({ navigation }: TabScreenProps<'Talk'>): ReactElement
     <Screen>
       <TabHeader title="Talk" />
       <ScreenBody>
-        <ResourceView resource={dutySession} skeleton={<ClipListSkeleton />} errorTitle="Could not load Talk">
+        <ResourceView
+          resource={dutySession}
+          skeleton={<SkeletonCards count={3} />}
+          errorTitle="Could not load Talk"
+        >
           {() => (
             <EmptyState
               icon="mic"

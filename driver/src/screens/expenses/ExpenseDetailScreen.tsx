@@ -1,0 +1,102 @@
+import {
+  type Expense,
+  EXPENSE_TYPE_LABELS,
+  formatDate,
+  formatTime,
+  getLocalDate,
+} from '@amberlane/contracts';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { ListCard } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { EmptyState } from '../../components/EmptyState';
+import { StackHeader } from '../../components/Header';
+import { HeroCard } from '../../components/HeroCard';
+import { ResourceView } from '../../components/ResourceView';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { SkeletonCards } from '../../components/SkeletonCards';
+import { StatusChip } from '../../components/StatusChip';
+import { SyncBanner } from '../../components/SyncBanner';
+import { Text } from '../../components/Text';
+import { useExpense, useMarkExpenseRead } from '../../hooks/useExpenses';
+import { useMediaSource } from '../../hooks/useMediaSource';
+import { useSalon } from '../../hooks/useProfile';
+import type { RootScreenProps } from '../../navigation/types';
+import { AmountFigure } from './AmountFigure';
+import { ExpenseActions } from './ExpenseActions';
+import { EXPENSE_STATUS_CHIPS } from './expenseAppearance';
+import { ExpensePhoto } from './ExpensePhoto';
+
+export function ExpenseDetailScreen({ route }: RootScreenProps<'ExpenseDetail'>): ReactElement {
+  const resource = useExpense(route.params.expenseId);
+  return (
+    <Screen>
+      <StackHeader title="Bill" />
+      <ScreenBody onRefresh={resource.refetch}>
+        <SyncBanner resource={resource} />
+        <ResourceView
+          resource={resource}
+          skeleton={<SkeletonCards count={3} />}
+          errorTitle="Could not load this bill"
+        >
+          {(expense) =>
+            expense ? (
+              <ExpenseDetail expense={expense} />
+            ) : (
+              <EmptyState
+                icon="trash"
+                tone="neutral"
+                title="This bill was deleted"
+                message="Go back to see your other bills."
+              />
+            )
+          }
+        </ResourceView>
+      </ScreenBody>
+      <ExpenseActions expense={resource.data ?? undefined} />
+    </Screen>
+  );
+}
+
+function ExpenseDetail({ expense }: { expense: Expense }): ReactElement {
+  const { timeZone } = useSalon();
+  const photoSource = useMediaSource(expense.photoUrl);
+  const chip = EXPENSE_STATUS_CHIPS[expense.status];
+  useMarkExpenseRead(expense);
+
+  function formatTimestamp(timestamp: string): string {
+    return `${formatDate(getLocalDate(timestamp, timeZone))}, ${formatTime(timestamp, timeZone)}`;
+  }
+
+  return (
+    <>
+      <HeroCard>
+        <View className="flex-row items-center justify-between gap-3">
+          <Text variant="label" color="muted">
+            {EXPENSE_TYPE_LABELS[expense.type]}
+          </Text>
+          <StatusChip {...chip} />
+        </View>
+        <AmountFigure amount={expense.amount} currency={expense.currency} />
+      </HeroCard>
+      {expense.reviewerComment ? (
+        <Banner
+          tone={chip.tone}
+          icon="chatbox-ellipses"
+          title="The office says"
+          detail={expense.reviewerComment}
+        />
+      ) : null}
+      <ListCard>
+        <DetailRow label="Bill date" value={formatDate(expense.billDate)} />
+        <DetailRow label="Sent" value={formatTimestamp(expense.createdAt)} />
+        {expense.reviewedAt ? (
+          <DetailRow label="Decided" value={formatTimestamp(expense.reviewedAt)} />
+        ) : null}
+        {expense.note ? <DetailRow label="Note" value={expense.note} /> : null}
+      </ListCard>
+      <ExpensePhoto source={photoSource} className="min-h-48 grow" />
+    </>
+  );
+}

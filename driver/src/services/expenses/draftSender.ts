@@ -1,0 +1,69 @@
+import {
+  type CreateExpenseRequest,
+  createExpenseRequestSchema,
+  type Expense,
+  expenseSchema,
+} from '@amberlane/contracts';
+import { Mutex } from 'async-mutex';
+import { getRejection } from '../../utils/appError';
+import type { AccountContext } from '../accountContext';
+import type { DraftStore, ExpenseDraft } from './draftStore';
+import type { ExpenseCache } from './expenseCache';
+import type { PhotoUploader } from './photoUploader';
+
+interface DraftSenderDependencies extends Pick<AccountContext, 'api'> {
+  cache: ExpenseCache;
+  drafts: DraftStore;
+  photoUploader: PhotoUploader;
+}
+
+/** Sends a draft and then removes it. It does nothing for a draft that is already gone. */
+export type SendDraft = (draftId: string) => Promise<void>;
+
+const EXPENSE_FIELDS = ['type', 'amount', 'billDate', 'note', 'photoUrl'] as const;
+
+function hasSameFields(expense: Expense, fields: CreateExpenseRequest): boolean {
+  return EXPENSE_FIELDS.every((field) => expense[field] === fields[field]);
+}
+
+export function createDraftSender({ api, cache, drafts, photoUploader }: DraftSenderDependencies): SendDraft {
+  const mutex = new Mutex();
+
+  async function writeExpense({ id, isEdit, values }: ExpenseDraft): Promise<Expense> {
+    const fields = createExpenseRequestSchema.parse({
+      ...values,
+      photoUrl: await photoUploader.uploadPhoto(id),
+    });
+    if (!isEdit) {
+      const expense = await api.post('/expenses', expenseSchema, { ...fields, id });
+      // The fields differ when an earlier response was lost and the driver changed the form afterwards.
+      if (hasSameFields(expense, fields)) return expense;
+    }
+    return api.patch(`/expenses/${id}`, expenseSchema, fields);
+  }
+
+  async function sendDraft(draftId: string): Promise<void> {
+    const draft = drafts.findDraft(draftId);
+    if (!draft) return;
+    try {
+      await cache.storeExpense(draftId, await writeExpense(draft));
+      await drafts.removeDraft(draftId);
+    } catch (error) {
+      const code = getRejection(error)?.code;
+      if (code === 'media_not_found' && draft.photoUrl && draft.photoFileName) {
+        // The server removes an upload that nothing has referenced for a week.
+        await drafts.updateDraft(draftId, () => ({ photoUrl: null }));
+        return sendDraft(draftId);
+      }
+      if (code === 'expense_reviewed') {
+        cache.refresh();
+        await drafts.removeDraft(draftId);
+      } else if (code) {
+        await drafts.updateDraft(draftId, () => ({ stage: 'changed' }));
+      }
+      throw error;
+    }
+  }
+
+  return (draftId) => mutex.runExclusive(() => sendDraft(draftId));
+}
