@@ -8,9 +8,11 @@ import { IconTile } from '../../components/IconTile';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import type { Tone } from '../../constants/tokens';
+import { useUnreadExpenseCount } from '../../hooks/useExpenses';
 
 export function SummaryTiles({ todayTrips }: { todayTrips: Trip[] }): ReactElement {
   const navigation = useNavigation();
+  const unreadExpenseCount = useUnreadExpenseCount();
   const tripCount = todayTrips.filter(({ status }) => status !== 'cancelled').length;
   const completedTripCount = todayTrips.filter(({ status }) => status === 'completed').length;
 
@@ -22,6 +24,13 @@ export function SummaryTiles({ todayTrips }: { todayTrips: Trip[] }): ReactEleme
         value={`${completedTripCount} of ${tripCount}`}
         caption="trips done"
         onPress={() => navigation.navigate('Tabs', { screen: 'Trips', params: { scope: 'today' } })}
+      />
+      <Tile
+        icon="receipt"
+        tone="warning"
+        value={String(unreadExpenseCount ?? '–')}
+        caption={unreadExpenseCount === 1 ? 'unread bill' : 'unread bills'}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Expenses' })}
       />
     </View>
   );
