@@ -6,6 +6,7 @@ import type { IconName } from '../../components/Icon';
 import { useToast } from '../../components/Toast';
 import { useSignOut } from '../../hooks/useAuth';
 import { useDutyState } from '../../hooks/useDuty';
+import { useUnsentDrafts } from '../../hooks/useExpenseDrafts';
 import { usePendingEntryCount } from '../../hooks/useSyncStatus';
 import { useUnsentPointCount } from '../../hooks/useTracking';
 import { getErrorMessage } from '../../utils/appError';
@@ -14,6 +15,7 @@ import { getErrorMessage } from '../../utils/appError';
 function useUnsentSummary(): string | null {
   const unsentItems = [
     { count: usePendingEntryCount(), noun: 'change' },
+    { count: useUnsentDrafts().length, noun: 'bill' },
     { count: useUnsentPointCount(), noun: 'location point' },
   ].filter(({ count }) => count > 0);
   return unsentItems.map(({ count, noun }) => formatCount(count, noun)).join(', ') || null;

@@ -8,9 +8,9 @@ import {
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { CallOfficeButton, CallOfficeIconButton } from '../../components/CallOfficeButton';
-import { EmptyState } from '../../components/EmptyState';
 import { StackHeader } from '../../components/Header';
-import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { Prompt } from '../../components/Prompt';
+import { Screen } from '../../components/Screen';
 import { SuccessConfirmation } from '../../components/SuccessConfirmation';
 import { useDriverActivity } from '../../hooks/useDuty';
 import { useSubmitCode, useTrip } from '../../hooks/useTrips';
@@ -60,37 +60,27 @@ export function TripCodeScreen({ navigation, route }: RootScreenProps<'TripCode'
 
 function LockedTrip(): ReactElement {
   return (
-    <>
-      <ScreenBody>
-        <EmptyState
-          icon="lock-closed"
-          tone="error"
-          title={TRIP_LOCKED_MESSAGE}
-          message="The office can check the code with your passenger and unlock this trip."
-        />
-      </ScreenBody>
-      <ScreenFooter>
-        <CallOfficeButton />
-      </ScreenFooter>
-    </>
+    <Prompt
+      icon="lock-closed"
+      tone="error"
+      title={TRIP_LOCKED_MESSAGE}
+      message="The office can check the code with your passenger and unlock this trip."
+    >
+      <CallOfficeButton />
+    </Prompt>
   );
 }
 
 /** The office changed the trip or ended the duty while this screen was open. */
 function BlockedAction({ errorCode, onBack }: { errorCode: ErrorCode; onBack(): void }): ReactElement {
   return (
-    <>
-      <ScreenBody>
-        <EmptyState
-          icon="alert-circle"
-          tone="warning"
-          title="You can't enter a code now"
-          message={ERROR_MESSAGES[errorCode]}
-        />
-      </ScreenBody>
-      <ScreenFooter>
-        <Button label="Back to trip" onPress={onBack} />
-      </ScreenFooter>
-    </>
+    <Prompt
+      icon="alert-circle"
+      tone="warning"
+      title="You can't enter a code now"
+      message={ERROR_MESSAGES[errorCode]}
+    >
+      <Button label="Back to trip" onPress={onBack} />
+    </Prompt>
   );
 }
