@@ -1,0 +1,11 @@
+import { createRequire } from 'node:module';
+
+export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Keeps the Expo CLI from contacting Expo's servers, downloading DevTools and opening a browser. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
