@@ -12,3 +12,4 @@ export * from './time';
 export * from './tripRules';
 export * from './trips';
 export * from './voiceClips';
+export * from './wav';
