@@ -30,6 +30,8 @@ export default defineConfig({
         '--disable-quic',
         '--disable-sync',
         '--disable-gpu',
+        // Hinting rounds glyph widths to whole pixels, which phones do not do.
+        '--font-render-hinting=none',
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
         '--autoplay-policy=no-user-gesture-required',

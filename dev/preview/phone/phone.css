@@ -8,13 +8,10 @@ body:not(:has(.workbench)) * {
   scrollbar-width: none;
 }
 
-/* expo-status-bar does nothing in a browser. Blending keeps the bars legible on any screen. */
 .status-bar,
 .home-indicator {
   position: fixed;
   z-index: 10000;
-  color: #fff;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
@@ -25,6 +22,9 @@ body:not(:has(.workbench)) * {
   justify-content: space-between;
   height: 47px;
   padding: 6px 28px 0 30px;
+  /* expo-status-bar does nothing in a browser. Blending keeps the bar legible on any screen. */
+  color: #fff;
+  mix-blend-mode: difference;
   font:
     15px PlusJakartaSans_700Bold,
     sans-serif;
@@ -39,7 +39,7 @@ body:not(:has(.workbench)) * {
   inset: auto 33% 7px;
   height: 5px;
   border-radius: 3px;
-  background: #ccc;
+  background: #8592a6;
 }
 
 /* Short phones have no notch or home indicator. */

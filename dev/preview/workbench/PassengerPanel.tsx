@@ -1,7 +1,7 @@
 import { formatTime } from '@amberlane/contracts';
 import type { ReactNode } from 'react';
 import type { DevState } from '../../shared/devApi';
-import { DEV_SALON } from '../../shared/devSalon';
+import { previewConfig } from '../previewConfig';
 import { Panel, RowText } from './controls';
 
 const MAX_ROW_COUNT = 4;
@@ -20,7 +20,7 @@ export function PassengerPanel({ devState, driverId }: PassengerPanelProps): Rea
         <div key={tripId} className="row">
           <RowText
             title={passengerName}
-            detail={`${formatTime(scheduledAt, DEV_SALON.timeZone)} trip, ${action} code`}
+            detail={`${formatTime(scheduledAt, previewConfig.timeZone)} trip, ${action} code`}
           />
           <span className="handover-code">{code}</span>
         </div>

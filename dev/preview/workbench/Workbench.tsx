@@ -47,9 +47,9 @@ export function Workbench(): ReactNode {
       <PhoneFrame connection={connection} onChange={setConnection} />
       {connection && (
         <div className="workbench-column">
-          <ActivityPanel {...connection} />
           <CameraPanel {...connection} devState={devState} setFaceResult={setFaceResult} />
           <SettingsPanel {...connection} />
+          <ActivityPanel {...connection} />
         </div>
       )}
     </main>

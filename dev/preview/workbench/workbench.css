@@ -69,7 +69,6 @@
   box-sizing: content-box;
   width: 390px;
   height: var(--screen-height);
-  overflow: hidden;
   border: 10px solid #020617;
   border-radius: 52px;
   background: var(--background);
@@ -81,6 +80,7 @@
 .phone-frame iframe {
   width: 100%;
   height: 100%;
+  clip-path: inset(0 round 42px);
   /* An iframe inherits its preferred color scheme from this element. */
   color-scheme: light dark;
 }
@@ -92,6 +92,7 @@
   gap: 8px;
   place-content: center;
   padding: 48px;
+  border-radius: 42px;
   background: #0f172ae6;
   backdrop-filter: blur(16px);
   font-size: 18px;
