@@ -56,7 +56,8 @@ const LOCATION_PROBLEMS: Record<LocationAccess | 'background_refused', LocationP
   background_refused: {
     icon: 'phone-portrait',
     title: 'Location is not set to "Always"',
-    message: 'Sharing stops when the screen locks. In Settings, choose "Always" or "Allow all the time".',
+    message:
+      'Sharing would stop when the screen locks. In Settings, set Location to "Always" or "Allow all the time".',
     actionLabel: 'Open Settings',
     fix: 'app_settings',
   },

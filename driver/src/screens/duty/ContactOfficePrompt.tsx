@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CallOfficeButton } from '../../components/CallOfficeButton';
+import { Prompt } from '../../components/Prompt';
 import type { FaceCheckFailure } from '../../hooks/useFaceCheck';
 import { useIsOffline } from '../../hooks/useSyncStatus';
-import { Prompt } from './Prompt';
 import { ConnectionNeededBanner } from './RequestErrorBanner';
 import { FAILURE_HEADINGS } from './selfieHeadings';
 
 const NOT_ENROLLED_MESSAGE = `${FAILURE_HEADINGS.not_enrolled.message} Ask them to approve your selfie.`;
-const LOCKED_MESSAGE = `We could not confirm it's you. Ask the office to approve your last selfie, or try again ${FACE_LOCK_DURATION_MS / MINUTE_MS} minutes after it.`;
+const LOCKED_MESSAGE = `We could not confirm it's you. Ask the office to approve your last selfie, or wait ${FACE_LOCK_DURATION_MS / MINUTE_MS} minutes for new tries.`;
 
 interface ContactOfficePromptProps {
   failure: FaceCheckFailure;

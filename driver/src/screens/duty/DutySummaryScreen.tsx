@@ -14,8 +14,8 @@ import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { HeroCard } from '../../components/HeroCard';
 import { PlateBadge } from '../../components/PlateBadge';
+import { Prompt } from '../../components/Prompt';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
-import { Stat } from '../../components/Stat';
 import { SuccessMark } from '../../components/SuccessConfirmation';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
@@ -24,7 +24,7 @@ import { useNotices } from '../../hooks/useNotices';
 import { useDriver, useSalon } from '../../hooks/useProfile';
 import { usePendingEntryCount } from '../../hooks/useSyncStatus';
 import type { RootScreenProps, RootStackParamList } from '../../navigation/types';
-import { Prompt } from './Prompt';
+import { StatRow } from './StatRow';
 import { useHapticFeedback } from './useHapticFeedback';
 
 export function DutySummaryScreen({ navigation, route }: RootScreenProps<'DutySummary'>): ReactElement {
@@ -42,7 +42,7 @@ export function DutySummaryScreen({ navigation, route }: RootScreenProps<'DutySu
           icon="alert-circle"
           tone="error"
           title="Your duty is still open"
-          message="Your location stays private until you choose to continue it on Home."
+          message="Your location is not being shared. On Home, you can continue this duty or end it again."
           note={
             latestNotice && <Banner tone="error" title={latestNotice.title} detail={latestNotice.message} />
           }
@@ -97,11 +97,13 @@ function SummaryCard({ session, tripCount }: RootStackParamList['DutySummary']):
         </Text>
       </View>
       <Divider />
-      <View className="flex-row">
-        <Stat label="Worked" value={formatDuration(getWorkedDurationMs(session, endedAtMs))} />
-        <Stat label="Breaks" value={formatDuration(getBreakDurationMs(session, endedAtMs))} />
-        <Stat label="Trips" value={String(tripCount)} />
-      </View>
+      <StatRow
+        stats={[
+          { label: 'Worked', value: formatDuration(getWorkedDurationMs(session, endedAtMs)) },
+          { label: 'Breaks', value: formatDuration(getBreakDurationMs(session, endedAtMs)) },
+          { label: 'Trips', value: String(tripCount) },
+        ]}
+      />
     </HeroCard>
   );
 }

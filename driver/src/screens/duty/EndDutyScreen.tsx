@@ -12,8 +12,8 @@ import { CallOfficeButton } from '../../components/CallOfficeButton';
 import { Card } from '../../components/Card';
 import { ErrorPill } from '../../components/ErrorPill';
 import { StackHeader } from '../../components/Header';
+import { Prompt } from '../../components/Prompt';
 import { Screen, ScreenBody } from '../../components/Screen';
-import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useClockValue } from '../../hooks/useClock';
 import { useEndBreak } from '../../hooks/useDuty';
@@ -21,7 +21,7 @@ import { useTrips } from '../../hooks/useTrips';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorMessage } from '../../utils/appError';
 import { OdometerControls, OdometerDisplay } from './OdometerInput';
-import { Prompt } from './Prompt';
+import { StatRow } from './StatRow';
 import { type EndDutyFlow, useEndDutyFlow } from './useEndDutyFlow';
 import { useOdometerForm } from './useOdometerForm';
 
@@ -42,7 +42,6 @@ function EndDutyContent({ navigation }: RootScreenProps<'EndDuty'>): ReactElemen
     return (
       <Prompt
         icon="power"
-        tone="warning"
         title="Your duty has already ended"
         message="The office ended it, and your location is no longer shared. You can give them the closing reading by phone."
       >
@@ -94,14 +93,16 @@ function ClosingOdometerForm({ session, tripCount, isEnding, endDuty }: EndDutyF
         <OdometerDisplay form={form} label="Closing odometer">
           <Text color="muted">Started at {formatKilometres(session.startOdometerKm)}</Text>
         </OdometerDisplay>
-        <Card className="flex-row">
-          {form.distanceKm === null ? (
-            <Stat label="Distance" value="– km" color="muted" />
-          ) : (
-            <Stat label="Distance" value={formatKilometres(form.distanceKm)} color="primary" />
-          )}
-          <Stat label="Worked" value={workedDuration} />
-          <Stat label="Trips" value={String(tripCount)} />
+        <Card>
+          <StatRow
+            stats={[
+              form.distanceKm === null
+                ? { label: 'Distance', value: '– km', color: 'muted' }
+                : { label: 'Distance', value: formatKilometres(form.distanceKm), color: 'primary' },
+              { label: 'Worked', value: workedDuration },
+              { label: 'Trips', value: String(tripCount) },
+            ]}
+          />
         </Card>
       </ScreenBody>
       <OdometerControls

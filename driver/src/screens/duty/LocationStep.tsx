@@ -5,11 +5,11 @@ import { ListCard } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { Prompt } from '../../components/Prompt';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
 import type { DutyDraft } from '../../hooks/useStartDutyWizard';
 import { PrivacyNote } from './PrivacyNote';
-import { Prompt } from './Prompt';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { StepHeading } from './StepHeading';
 import { WizardHeader } from './WizardHeader';
@@ -29,11 +29,10 @@ export function LocationStep(props: LocationStepProps): ReactElement {
       {problem && (
         <Prompt
           icon={problem.icon}
-          tone={problem.fix === 'app_settings' || problem.fix === 'location_settings' ? 'warning' : 'primary'}
           title={problem.title}
           message={problem.message}
           note={
-            <PrivacyNote message="Shared only while you are on duty, also with the app closed. It stops when you end duty." />
+            <PrivacyNote message="Duty cannot start without it. It is shared in the background too, until you end duty." />
           }
         >
           <Button label={problem.actionLabel} onPress={fixProblem} />
@@ -70,7 +69,9 @@ function StartProgress({ draft, startError, onStart }: LocationStepProps): React
         </ListCard>
       </ScreenBody>
       <ScreenFooter>
-        {startError && <RequestErrorBanner error={startError} detail="Your steps are kept." />}
+        {startError && (
+          <RequestErrorBanner error={startError} detail="Your steps are kept. Retry to start duty." />
+        )}
         <Button
           label={startError ? 'Retry' : 'Starting…'}
           icon="refresh"

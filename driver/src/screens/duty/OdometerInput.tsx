@@ -1,4 +1,5 @@
 import { formatKilometres, formatNumber, MAX_ODOMETER_KM } from '@amberlane/contracts';
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
@@ -22,7 +23,7 @@ export function OdometerDisplay({ form, label, children }: OdometerDisplayProps)
   const isShortScreen = useIsShortScreen();
   const isEmpty = form.digits === '';
   return (
-    <View className="items-center">
+    <View className={clsx('items-center', !isShortScreen && 'gap-1')}>
       <View
         accessible
         role="group"

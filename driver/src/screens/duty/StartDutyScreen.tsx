@@ -24,7 +24,7 @@ export function StartDutyScreen({ navigation }: RootScreenProps<'StartDuty'>): R
       {isOnDuty ? (
         <SuccessConfirmation
           title="You're on duty"
-          message="The office can see your location until you end duty. Drive safely."
+          message="Your location is shared with the office until you end duty. Drive safely."
           onDone={() => navigation.popTo('Tabs')}
         />
       ) : (

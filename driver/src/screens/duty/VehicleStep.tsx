@@ -4,14 +4,15 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CallOfficeButton } from '../../components/CallOfficeButton';
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
+import { TorchButton } from '../../components/TorchButton';
 import { VehicleRow } from '../../components/VehicleRow';
 import { useAdapters } from '../../context/ServicesContext';
+import { useCameraAvailability } from '../../hooks/useCameraAvailability';
 import type { Resource } from '../../hooks/resource';
 import { useIsOffline } from '../../hooks/useSyncStatus';
 import { getRejection } from '../../utils/appError';
-import { CameraGuard, useCameraAvailability } from './CameraGuard';
+import { CameraGuard } from './CameraGuard';
 import { ConnectionNeededBanner, RequestErrorBanner } from './RequestErrorBanner';
 import { ScannerFrame } from './ScannerFrame';
 import { StepHeading } from './StepHeading';
@@ -32,18 +33,12 @@ export function VehicleStep({ lookup, onScan, onContinue }: VehicleStepProps): R
   const isRejected = getRejection(lookup.error) !== undefined;
   useHapticFeedback('error', isRejected);
 
-  const torchButton = (
-    <IconButton
-      icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-      label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-      variant={isTorchOn ? 'primary' : 'outlined'}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
-
   return (
     <>
-      <WizardHeader stepLabel="Vehicle" trailing={camera.status === 'available' && torchButton} />
+      <WizardHeader
+        stepLabel="Vehicle"
+        trailing={camera.status === 'available' && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
+      />
       <CameraGuard camera={camera}>
         <ScreenBody>
           <StepHeading title="Scan your vehicle" message="Point the camera at its QR sticker." />
@@ -63,7 +58,7 @@ export function VehicleStep({ lookup, onScan, onContinue }: VehicleStepProps): R
 function getLookupAdvice(error: Error): string {
   switch (getRejection(error)?.code) {
     case undefined:
-      return 'Your scan is kept, so you can retry away from the vehicle.';
+      return 'Your scan is kept. No need to scan again.';
     case 'vehicle_not_assigned':
       return 'Scan your own vehicle, or ask the office to assign this one.';
     case 'vehicle_in_use':
