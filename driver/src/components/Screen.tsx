@@ -2,11 +2,21 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, type ReactElement, type Ref, useContext } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  type ReactElement,
+  type Ref,
+  useContext,
+} from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope, useScheme } from '../context/ThemeContext';
 import { useRefreshControl } from './useRefreshControl';
+
+/** An element that every Screen below the provider displays above its header. */
+export const ScreenAccessoryContext = createContext<ReactNode>(null);
 
 interface ScreenProps extends PropsWithChildren {
   /** Uses the dark palette regardless of the system setting. */
@@ -26,6 +36,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const inheritedScheme = useScheme();
   const insets = useSafeAreaInsets();
+  const accessory = useContext(ScreenAccessoryContext);
   // The tab bar covers the bottom inset itself.
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
   const safeAreaStyle = { paddingTop: insets.top, paddingBottom: isTabScreen ? 0 : insets.bottom };
@@ -35,10 +46,16 @@ export function Screen({
       <FocusedStatusBar />
       <View className="flex-1 overflow-hidden bg-background" style={isFullBleed ? undefined : safeAreaStyle}>
         {hasCircle && <View className="absolute -right-24 -top-32 size-72 rounded-full bg-primary-tint" />}
+        {!isFullBleed && accessory}
         {/* Android needs `behavior` too, because an edge-to-edge window is not resized for the keyboard. */}
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           {children}
         </KeyboardAvoidingView>
+        {isFullBleed && (
+          <View className="absolute inset-x-14" style={{ top: insets.top }}>
+            {accessory}
+          </View>
+        )}
       </View>
     </ThemeScope>
   );

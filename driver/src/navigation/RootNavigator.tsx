@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ScreenAccessoryContext } from '../components/Screen';
 import { createNavigationTheme } from '../constants/themes';
 import { AccountProvider, useAdapters } from '../context/ServicesContext';
 import { useScheme } from '../context/ThemeContext';
@@ -49,17 +50,18 @@ export function RootNavigator(): ReactElement | null {
     <AccountProvider key={auth.account.driverId} account={auth.account}>
       {/* Portal content sees only the contexts above its host, so this host gives it the account. */}
       <Portal.Host>
-        <RootStack>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="StartDuty" component={StartDutyScreen} />
-          <Stack.Screen name="EndDuty" component={EndDutyScreen} />
-          <Stack.Screen name="DutySummary" component={DutySummaryScreen} />
-          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
-          <Stack.Screen name="TripCode" component={TripCodeScreen} />
-          <Stack.Screen name="ScanExpense" component={ScanExpenseScreen} />
-          <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
-        </RootStack>
-        <SpeakerBar />
+        <ScreenAccessoryContext value={<SpeakerBar />}>
+          <RootStack>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="StartDuty" component={StartDutyScreen} />
+            <Stack.Screen name="EndDuty" component={EndDutyScreen} />
+            <Stack.Screen name="DutySummary" component={DutySummaryScreen} />
+            <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+            <Stack.Screen name="TripCode" component={TripCodeScreen} />
+            <Stack.Screen name="ScanExpense" component={ScanExpenseScreen} />
+            <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
+          </RootStack>
+        </ScreenAccessoryContext>
       </Portal.Host>
     </AccountProvider>
   );

@@ -74,11 +74,13 @@ export function createDutyService(context: AccountContext, hasTripInProgress: ()
   async function reportRemoteEnd(openSession: DutySession | null): Promise<void> {
     const { session } = store.getState();
     if (!session || session.id === openSession?.id) return;
-    await notices.addNotice({
+    const notice = {
       id: session.id,
       title: 'The office ended your duty',
       message: 'Your location is no longer shared. Call the office if you did not expect this.',
-    });
+    };
+    // A full disk must not keep the session, and with it tracking, open.
+    await notices.addNotice(notice).catch(() => undefined);
   }
 
   async function cacheSession(session: DutySession | null): Promise<void> {
@@ -162,7 +164,8 @@ export function createDutyService(context: AccountContext, hasTripInProgress: ()
     async handleRemoteEnd(sessionId) {
       // A read that started before the end would reopen the session.
       await queryCache.client.cancelQueries({ queryKey: [DUTY_KEY] });
-      await replaceCachedSession(sessionId, null);
+      // The session has ended in memory even when the cache cannot be saved.
+      await replaceCachedSession(sessionId, null).catch(() => undefined);
       void queryCache.refresh();
     },
     async sendEntry({ id, type, ...request }) {

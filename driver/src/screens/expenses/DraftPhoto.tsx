@@ -36,7 +36,7 @@ export function DraftPhoto({ draft, isReading, onRetake }: DraftPhotoProps): Rea
           variant="secondary"
           isCompact
           onPress={onRetake}
-          className="absolute bottom-3 right-3"
+          className="absolute bottom-3 left-3"
         />
       )}
     </View>

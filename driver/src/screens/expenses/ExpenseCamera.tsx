@@ -5,10 +5,10 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorPill } from '../../components/ErrorPill';
 import { StackHeader } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
 import { PermissionDeniedState } from '../../components/PermissionDeniedState';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { TorchButton } from '../../components/TorchButton';
 import { useAdapters } from '../../context/ServicesContext';
 import { useCapturePhoto, usePickPhoto } from '../../hooks/useExpenseDrafts';
 import { type CameraAvailability, useCameraAvailability } from '../duty/CameraGuard';
@@ -42,16 +42,7 @@ export function ExpenseCamera({ draftId, onPhotoStored }: ExpenseCameraProps): R
     <>
       <StackHeader
         title="Scan bill"
-        trailing={
-          isAvailable && (
-            <IconButton
-              icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-              label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-              variant={isTorchOn ? 'primary' : 'outlined'}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-          )
-        }
+        trailing={isAvailable && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
       />
       <ScreenBody>
         {isAvailable ? (

@@ -39,7 +39,7 @@ export function ExpensePhoto({ source, className }: ExpensePhotoProps): ReactEle
         ) : (
           <Image
             source={source}
-            alt=""
+            accessibilityLabel="Photo of the bill"
             contentFit="cover"
             onLoad={() => setLoadState('loaded')}
             onError={() => setLoadState('failed')}

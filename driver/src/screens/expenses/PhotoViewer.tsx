@@ -36,7 +36,7 @@ export function PhotoViewer({
           >
             <Image
               source={source}
-              alt="Photo of the bill"
+              accessibilityLabel="Photo of the bill"
               contentFit="contain"
               allowDownscaling={false}
               style={IMAGE_STYLE}

@@ -1,28 +1,19 @@
 import type { VoiceClip } from '@amberlane/contracts';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pressable } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { usePlayingClip } from '../../hooks/useTalk';
 import { useSpeakerName } from './ClipRow';
 
-const styles = StyleSheet.create({
-  // The side offsets leave the header's buttons uncovered.
-  overlay: { position: 'absolute', left: 76, right: 76, marginTop: 8 },
-});
-
-/** Names the speaker above any screen while a clip plays. Pressing it skips the clip. */
+/** Names the speaker while a clip plays, except on Talk, whose list already does. Pressing it skips. */
 export function SpeakerBar(): ReactElement | null {
   const { clip, skipClip } = usePlayingClip();
-  const insets = useSafeAreaInsets();
-  if (!clip) return null;
-
-  return (
-    <View style={[styles.overlay, { top: insets.top }]}>
-      <SpeakerButton clip={clip} onPress={skipClip} />
-    </View>
-  );
+  const isFocused = useIsFocused();
+  const route = useRoute();
+  if (!clip || !isFocused || route.name === 'Talk') return null;
+  return <SpeakerButton clip={clip} onPress={skipClip} />;
 }
 
 function SpeakerButton({ clip, onPress }: { clip: VoiceClip; onPress(): void }): ReactElement {
@@ -32,7 +23,7 @@ function SpeakerButton({ clip, onPress }: { clip: VoiceClip; onPress(): void }):
       role="button"
       aria-label={`Speaking: ${speakerName}. Skip`}
       onPress={onPress}
-      className="min-h-target flex-row items-center gap-2.5 rounded-full border-2 border-primary bg-secondary px-4 active:opacity-70"
+      className="mx-gutter mt-2 min-h-target flex-row items-center gap-2.5 rounded-full border-2 border-primary bg-secondary px-4 active:opacity-70"
     >
       <Icon name="volume-high" color="primary" />
       <Text variant="bodyStrong" color="onSecondary" numberOfLines={1} className="flex-1">

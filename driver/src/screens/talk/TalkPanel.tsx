@@ -41,19 +41,25 @@ export function TalkPanel(): ReactElement {
 
   return (
     <Panel className="gap-2.5">
-      <View className="-mt-1 flex-row items-center justify-evenly">
+      <View className="-mt-1 flex-row items-center">
         {mode === 'idle' ? (
-          <CallOfficeIconButton />
+          <SideAction caption="Call office">
+            <CallOfficeIconButton />
+          </SideAction>
         ) : (
-          <IconButton icon="close" label="Cancel recording" onPress={cancelPress} />
+          <SideAction caption="Cancel">
+            <IconButton icon="close" label="Cancel recording" onPress={cancelPress} />
+          </SideAction>
         )}
         <TalkButton controls={controls} isDisabled={isDisabled} />
-        <IconButton
-          icon="lock-closed-outline"
-          label="Record without holding"
-          isDisabled={isDisabled || mode !== 'idle'}
-          onPress={() => controls.startPress('locked')}
-        />
+        <SideAction caption="Hands-free">
+          <IconButton
+            icon="lock-closed-outline"
+            label="Record without holding"
+            isDisabled={isDisabled || mode !== 'idle'}
+            onPress={() => controls.startPress('locked')}
+          />
+        </SideAction>
       </View>
       {permission.status === 'denied' || permission.status === 'undetermined' ? (
         <MicrophonePrompt permission={permission} />
@@ -61,6 +67,17 @@ export function TalkPanel(): ReactElement {
         <PressHint controls={controls} isConnected={isConnected} />
       )}
     </Panel>
+  );
+}
+
+function SideAction({ caption, children }: { caption: string; children: ReactElement }): ReactElement {
+  return (
+    <View className="flex-1 items-center gap-1 pt-5">
+      {children}
+      <Text aria-hidden variant="chip" color="muted" className="text-center">
+        {caption}
+      </Text>
+    </View>
   );
 }
 
