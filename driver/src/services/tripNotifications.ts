@@ -11,10 +11,8 @@ import {
   type TripChange,
   type TripChangeKind,
   tripPageSchema,
-  tripSchema,
 } from '@amberlane/contracts';
 import { Mutex } from 'async-mutex';
-import { getRejection } from '../utils/appError';
 import type { CoreServices } from './account';
 import type { ServiceLifecycle } from './accountContext';
 
@@ -82,14 +80,6 @@ export function createTripNotifications(core: CoreServices): ServiceLifecycle {
     await adapters.notifier.showTripNotification(tripId, { title: TITLES[kind], body });
   }
 
-  /** Resolves to null when the trip is no longer this driver's. */
-  function fetchTrip(tripId: string): Promise<Trip | null> {
-    return api.get(`/trips/${tripId}`, tripSchema).catch((error: unknown) => {
-      if (getRejection(error)?.code === 'not_found') return null;
-      throw error;
-    });
-  }
-
   async function reportMissedChanges(previousTrips: Trip[]): Promise<void> {
     await outbox.drain();
     const { items } = await api.get('/trips', tripPageSchema, {
@@ -102,7 +92,7 @@ export function createTripNotifications(core: CoreServices): ServiceLifecycle {
 
     for (const tripId of new Set([...expectedTrips, ...items].map(({ id }) => id))) {
       const previousTrip = previousTrips.find(({ id }) => id === tripId);
-      const trip = items.find(({ id }) => id === tripId) ?? (await fetchTrip(tripId));
+      const trip = items.find(({ id }) => id === tripId) ?? (await trips.fetchTrip(tripId));
       const kind = inferChangeKind(previousTrip, trip);
       if (kind) await showNotification(tripId, kind, trip ?? previousTrip);
     }
@@ -118,7 +108,7 @@ export function createTripNotifications(core: CoreServices): ServiceLifecycle {
     // The refresh that this event starts will remove an unassigned trip from the cache.
     const cachedTrip = trips.store.getState().find(({ id }) => id === tripId);
     enqueueTask(async () => {
-      const trip = await fetchTrip(tripId).catch(() => null);
+      const trip = await trips.fetchTrip(tripId).catch(() => null);
       await showNotification(tripId, kind, trip ?? cachedTrip);
     });
   }
