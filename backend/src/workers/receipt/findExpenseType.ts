@@ -1,16 +1,22 @@
 import { EXPENSE_TYPES, type ExpenseType } from '@amberlane/contracts';
 
-// OCR often drops spaces, so only terms that occur inside other words need a word boundary.
-const TYPE_PATTERNS: Record<ExpenseType, RegExp> = {
-  fuel: /fuel|petrol(?!eum\s*jelly)|diesel|gasoline|unleaded|\bpump\s*(no|#|:)|(special|super|e-?plus|\bron|\bulg)\s*9[1-8](?![\d.,])|\b(enoc|eppco|adnoc|emarat|cafu|woqod|petronas|caltex)\b/i,
-  parking: /parking|car\s*park|\b(valet|parkin|parkonic|mawaqif)\b/i,
-  toll: /\btolls?\b(?![\s-]*free)|toll(gate|way|plaza)|\b(salik|darb|fastag|e-?zpass)\b/i,
+// OCR often drops spaces, so only the terms that also occur inside other words have word boundaries.
+const PRODUCT_PATTERNS: Record<ExpenseType, RegExp[]> = {
+  fuel: [
+    /fuel|petrol(?!eum)|diesel|gasoline|unleaded|pump ?(no|#|:)/i,
+    /(special|super|e-?plus|\bron|\bulg) ?9[1-8](?![\d.,])/i,
+  ],
+  parking: [/parking|car ?park|\bvalet\b/i, /\bparkin\b|parkonic|mawaqif/i],
+  toll: [/\btolls?\b(?![ -]*free)|toll(gate|way|plaza)/i, /salik|\bdarb\b|fastag|e-?zpass/i],
 };
 
-/** Returns the expense type when the text has terms of exactly one type. */
+const FUEL_SELLER_PATTERN = /\benoc|eppco|adnoc|\bemarat\b|woqod|petronas|caltex|(service|filling) ?station/i;
+
+/** Returns the expense type, or null when the text has terms of no type or of several. */
 export function findExpenseType(lines: string[]): ExpenseType | null {
-  const [type, ...otherTypes] = EXPENSE_TYPES.filter((candidate) =>
-    lines.some((line) => TYPE_PATTERNS[candidate].test(line)),
-  );
-  return type && otherTypes.length === 0 ? type : null;
+  const text = lines.join('\n');
+  const types = EXPENSE_TYPES.filter((type) => PRODUCT_PATTERNS[type].some((pattern) => pattern.test(text)));
+  if (types.length > 1) return null;
+  // Fuel stations also sell toll credit, so the seller counts only when no product is named.
+  return types[0] ?? (FUEL_SELLER_PATTERN.test(text) ? 'fuel' : null);
 }

@@ -1,25 +1,17 @@
 import { availableParallelism } from 'node:os';
-import Ocr, { type Line } from '@gutenye/ocr-node';
+import Ocr from '@gutenye/ocr-node';
 import sharp from 'sharp';
 import { estimateSkew } from './estimateSkew';
+import { isUprightText } from './isUprightText';
 
 const MAX_IMAGE_SIZE_PX = 1600;
 /** A phone that points straight down often records the wrong EXIF orientation. */
 const ORIENTATIONS_DEGREES = [0, 90, 270, 180];
-const MIN_LEGIBLE_CONFIDENCE = 0.9;
-const MIN_LEGIBLE_WORD_COUNT = 3;
 
 const ocr = await Ocr.create({
   // Half of the cores, two at most, so that the server and the face worker keep the others.
   onnxOptions: { intraOpNumThreads: availableParallelism() >= 4 ? 2 : 1 },
 });
-
-function isLegible(lines: Line[]): boolean {
-  const words = lines
-    .filter((line) => line.mean >= MIN_LEGIBLE_CONFIDENCE)
-    .flatMap((line) => line.text.match(/[a-z]{4,}/gi) ?? []);
-  return words.length >= MIN_LEGIBLE_WORD_COUNT;
-}
 
 /** Returns the text lines of the photo from top to bottom, or none when no orientation is legible. */
 export async function recognizeLines(photoPath: string): Promise<string[]> {
@@ -39,7 +31,8 @@ export async function recognizeLines(photoPath: string): Promise<string[]> {
       .toBuffer();
     // @ts-expect-error detect() is typed for a path, but passes its argument to sharp, which takes a Buffer.
     const lines = await ocr.detect(rotatedImage);
-    if (isLegible(lines)) return lines.map((line) => line.text);
+    // NFKC replaces the model's full-width punctuation with ASCII.
+    if (isUprightText(lines)) return lines.map((line) => line.text.normalize('NFKC'));
   }
   return [];
 }
