@@ -1,5 +1,5 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { type ColorScheme, FONT_FAMILIES, PALETTES } from './tokens';
 
 const PAPER_FONTS = configureFonts({
@@ -7,14 +7,15 @@ const PAPER_FONTS = configureFonts({
 });
 
 export function createPaperTheme(scheme: ColorScheme, isMotionReduced: boolean): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = PALETTES[scheme];
   return {
-    ...baseTheme,
+    // Importing MD3DarkTheme would bundle all of Paper, because its Babel plugin does not map that name.
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts: PAPER_FONTS,
     animation: { scale: isMotionReduced ? 0 : 1 },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       // Paper draws spinners and progress bars in `primary`, and gold is invisible on white.
       primary: palette.accent,
       onPrimary: palette.background,
@@ -31,7 +32,7 @@ export function createPaperTheme(scheme: ColorScheme, isMotionReduced: boolean):
       outlineVariant: palette.border,
       error: palette.error,
       backdrop: palette.backdrop,
-      elevation: { ...baseTheme.colors.elevation, level3: palette.surface },
+      elevation: { ...DefaultTheme.colors.elevation, level3: palette.surface },
     },
   };
 }
