@@ -14,7 +14,7 @@ const THUMBNAIL_OFFSETS = {
   otherPerson: { left: 753, top: 734 },
 };
 
-export const SAMPLE_PHOTO_SIZE_PX = 480;
+const SAMPLE_PHOTO_SIZE_PX = 480;
 
 export type SamplePhotoName = keyof typeof THUMBNAIL_OFFSETS;
 

@@ -1,7 +1,8 @@
 import { createPhotoAnalyzer, type PhotoAnalyzer } from './createPhotoAnalyzer';
+import { averageEmbeddings, createEmbedding, type Embedding } from './embeddings';
 import type { Enrolment, FaceVerifier } from './faceVerifier';
 import type { PhotoAnalysis } from './faceWorker';
-import { averageEmbeddings, type Embedding, matchFace } from './matchFace';
+import { matchFace } from './matchFace';
 
 interface LoadedTemplates {
   /** A template is the average embedding of one driver's usable enrolment photos. */
@@ -24,7 +25,7 @@ export function createFaceVerifier(analyzer: PhotoAnalyzer = createPhotoAnalyzer
     }
     const analysis = await cachedAnalysis;
     if ('problem' in analysis) throw new Error(analysis.problem);
-    return analysis.embedding;
+    return createEmbedding(analysis.features);
   }
 
   async function loadTemplates(enrolments: Enrolment[]): Promise<LoadedTemplates> {
@@ -50,7 +51,7 @@ export function createFaceVerifier(analyzer: PhotoAnalyzer = createPhotoAnalyzer
       const selfie = await analyzer.analyzePhoto(selfiePath);
       if ('problem' in selfie) return { status: 'failed', reason: selfie.problem, distance: null };
       const { templatesByDriverId } = await loadTemplates(enrolments);
-      return matchFace(selfie.embedding, claimedDriverId, templatesByDriverId);
+      return matchFace(createEmbedding(selfie.features), claimedDriverId, templatesByDriverId);
     },
 
     async findPhotoProblem(photoPath) {

@@ -8,8 +8,8 @@ import type { Config, Human } from '@vladmandic/human';
 export interface FaceModels {
   /** Finds faces and their landmarks. */
   detector: Human;
-  /** Maps an aligned face crop to an embedding. */
-  embedder: GraphModel;
+  /** Maps an aligned face crop to a feature vector. */
+  featureExtractor: GraphModel;
 }
 
 const require = createRequire(import.meta.url);
@@ -25,7 +25,7 @@ const DETECTOR_CONFIG: Partial<Config> = {
   // Any other value reuses the previous result for a similar image, as if the photos were video frames.
   cacheSensitivity: 0,
   face: {
-    detector: { maxDetected: 5, minConfidence: 0.2 },
+    detector: { maxDetected: 5, minConfidence: 0.4 },
     description: DISABLED,
     emotion: DISABLED,
     iris: DISABLED,
@@ -62,5 +62,5 @@ export async function loadFaceModels(): Promise<FaceModels> {
   };
   const detector = new wasmBuild.Human(DETECTOR_CONFIG);
   await detector.load();
-  return { detector, embedder: await loadGraphModel('faceres.json') };
+  return { detector, featureExtractor: await loadGraphModel('faceres.json') };
 }

@@ -1,20 +1,8 @@
+import { type Embedding, getEuclideanDistance } from './embeddings';
 import type { VerificationResult } from './faceVerifier';
 
-/** A vector of unit length. */
-export type Embedding = Float32Array;
-
-export const MAX_MATCH_DISTANCE = 0.85;
-
-/** Returns the mean direction of one or more vectors of equal length. */
-export function averageEmbeddings(vectors: Float32Array[]): Embedding {
-  const sum = vectors.reduce((total, vector) => total.map((value, index) => value + (vector[index] ?? 0)));
-  const norm = Math.hypot(...sum);
-  return sum.map((value) => value / norm);
-}
-
-function getDistance(first: Embedding, second: Embedding): number {
-  return Math.sqrt(first.reduce((sum, value, index) => sum + (value - (second[index] ?? 0)) ** 2, 0));
-}
+/** Run bench/faces.ts after changing this value. */
+export const MAX_MATCH_DISTANCE = 1.09;
 
 /**
  * Passes when the claimed driver's template is within MAX_MATCH_DISTANCE of the selfie and nearer than every
@@ -28,11 +16,12 @@ export function matchFace(
   const claimedTemplate = templatesByDriverId.get(claimedDriverId);
   if (!claimedTemplate) throw new Error(`Driver ${claimedDriverId} has no usable enrolment photo`);
 
-  const distance = getDistance(selfie, claimedTemplate);
+  const distance = getEuclideanDistance(selfie, claimedTemplate);
   const isMatch =
     distance <= MAX_MATCH_DISTANCE &&
     [...templatesByDriverId].every(
-      ([driverId, template]) => driverId === claimedDriverId || getDistance(selfie, template) > distance,
+      ([driverId, template]) =>
+        driverId === claimedDriverId || getEuclideanDistance(selfie, template) > distance,
     );
   return isMatch ? { status: 'passed', distance } : { status: 'failed', reason: 'no_match', distance };
 }
