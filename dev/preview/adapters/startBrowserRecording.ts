@@ -1,5 +1,5 @@
 import type { Recording } from '@amberlane/driver/src/adapters/audioRecorder';
-import { encodeWav } from '@amberlane/driver/test/support/fakes/encodeWav';
+import { encodeWav } from '@amberlane/contracts';
 import { synthesizeChime } from '../../shared/synthesizeChime';
 import { type AudioCapture, CAPTURE_SAMPLE_RATE_HZ, captureAudio } from '../audio/captureAudio';
 import { createTemporaryFile } from './browserFileStore';

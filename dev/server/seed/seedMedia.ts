@@ -9,12 +9,15 @@ import {
   type MediaKind,
 } from '@amberlane/backend/src/models/index';
 import { getMediaPath, MEDIA_URL_PREFIX, toMediaUrl } from '@amberlane/backend/src/services/mediaStorage';
-import { createWav } from '@amberlane/backend/test/support/mediaSamples';
+import { encodeWav } from '@amberlane/contracts';
 import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { drawPortrait } from '../../shared/drawPortrait';
 import { drawReceipt } from '../../shared/drawReceipt';
+import { synthesizeChime } from '../../shared/synthesizeChime';
 import { createSeedId, isSeedId } from './seedIds';
+
+const SAMPLE_RATE_HZ = 16_000;
 
 /** writeMissingMedia creates the row's file later. */
 export async function insertMediaRow(
@@ -28,7 +31,7 @@ export async function insertMediaRow(
 }
 
 async function renderMedia({ durationMs }: MediaFileRow, expense: ExpenseRow | null): Promise<Uint8Array> {
-  if (durationMs !== null) return createWav(durationMs);
+  if (durationMs !== null) return encodeWav(synthesizeChime(durationMs, SAMPLE_RATE_HZ), SAMPLE_RATE_HZ);
   const svg = expense ? drawReceipt(expense) : drawPortrait();
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }

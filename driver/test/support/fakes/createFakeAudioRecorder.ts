@@ -1,7 +1,7 @@
+import { encodeWav } from '@amberlane/contracts';
 import type { AudioRecorder } from '../../../src/adapters/audioRecorder';
 import type { FakeFileStore } from './createFakeFileStore';
 import { createFakePermission } from './createFakePermission';
-import { encodeWav } from './encodeWav';
 
 const SAMPLE_RATE_HZ = 8000;
 
