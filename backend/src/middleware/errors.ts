@@ -4,7 +4,10 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 import { createFieldError, ServiceError, toServiceError } from '../services/serviceError';
 
-const HTTP_STATUSES: Record<ErrorCode, number> = {
+/** The status of every code that HTTP_STATUSES omits: those report an invalid value. */
+const DEFAULT_HTTP_STATUS = 422;
+
+const HTTP_STATUSES: Partial<Record<ErrorCode, number>> = {
   unauthorized: 401,
   invalid_credentials: 401,
 
@@ -33,26 +36,6 @@ const HTTP_STATUSES: Record<ErrorCode, number> = {
 
   payload_too_large: 413,
   image_too_large: 413,
-
-  invalid_request: 422,
-  odometer_below_last: 422,
-  odometer_below_start: 422,
-  odometer_above_limit: 422,
-  face_check_required: 422,
-  wrong_code: 422,
-  invalid_image: 422,
-  invalid_audio: 422,
-  media_not_found: 422,
-  clip_too_short: 422,
-  clip_too_long: 422,
-  amount_required: 422,
-  amount_not_numeric: 422,
-  amount_ambiguous: 422,
-  amount_too_precise: 422,
-  amount_not_positive: 422,
-  amount_above_limit: 422,
-  bill_date_in_future: 422,
-  bill_date_too_old: 422,
 
   rate_limited: 429,
   internal_error: 500,
@@ -85,7 +68,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     });
     const httpError = httpErrorSchema.safeParse(error).data;
     const serviceError = httpError ? convertHttpError(httpError) : toServiceError(error, requestLogger);
-    const status = httpError?.status ?? HTTP_STATUSES[serviceError.code];
+    const status = httpError?.status ?? HTTP_STATUSES[serviceError.code] ?? DEFAULT_HTTP_STATUS;
     requestLogger.info(
       { status, errorCode: serviceError.code, field: serviceError.details.field },
       'Request failed',

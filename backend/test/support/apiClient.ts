@@ -1,3 +1,5 @@
+import type { Page } from '@amberlane/contracts';
+
 /** An HTTP client that resolves for every status. `body` is parsed JSON; `content` is the raw bytes. */
 export function createApiClient(baseUrl: string, token?: string) {
   async function sendRequest(
@@ -41,3 +43,10 @@ export function createApiClient(baseUrl: string, token?: string) {
 }
 
 export type ApiClient = ReturnType<typeof createApiClient>;
+
+/** Follows `nextCursor` from `path`, which must have a query string, and returns the ids on each page. */
+export async function listPageIds(client: ApiClient, path: string, cursor = ''): Promise<string[][]> {
+  const page: Page<{ id: string }> = (await client.get(`${path}&cursor=${cursor}`)).body;
+  const ids = page.items.map(({ id }) => id);
+  return page.nextCursor ? [ids, ...(await listPageIds(client, path, page.nextCursor))] : [ids];
+}

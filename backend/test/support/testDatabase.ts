@@ -11,7 +11,6 @@ const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/amberl
 const TEMPLATE_NAME = 'amberlane_test_template';
 
 export interface TestDatabase {
-  name: string;
   url: string;
   drop(): Promise<void>;
 }
@@ -65,7 +64,6 @@ export async function createTestDatabase({ isMigrated = true } = {}): Promise<Te
   });
 
   return {
-    name,
     url: getDatabaseUrl(name),
     async drop() {
       await runOnDatabaseServer((client) =>

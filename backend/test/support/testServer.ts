@@ -33,9 +33,10 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const testDatabase = await createTestDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'amberlane-media-'));
   const environment = { ...createTestEnvironment(testDatabase.url, mediaDirectory), ...options.environment };
+  const config = parseConfig(environment);
   const dependencies = {
-    config: parseConfig(environment),
-    database: createDatabase(testDatabase.url, logger),
+    config,
+    database: createDatabase(config.databaseUrl, logger),
     logger,
     faceVerifier: createFakeFaceVerifier(),
     receiptReader: createFakeReceiptReader(),
@@ -50,7 +51,6 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...createScenarios(server.url, dependencies.config, factories),
     url: server.url,
     environment,
-    databaseName: testDatabase.name,
     anonymousClient: createApiClient(server.url),
     async close() {
       await server.close();
