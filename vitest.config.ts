@@ -8,6 +8,7 @@ export default defineConfig({
     ],
     // Workers inherit this flag, so they can load TypeScript.
     execArgv: ['--import', new URL('backend/test/support/registerTsx.js', import.meta.url).href],
+    globalSetup: 'backend/test/support/checkDatabaseServer.ts',
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

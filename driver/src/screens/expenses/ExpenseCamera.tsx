@@ -10,8 +10,8 @@ import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TorchButton } from '../../components/TorchButton';
 import { useAdapters } from '../../context/ServicesContext';
+import { type CameraAvailability, useCameraAvailability } from '../../hooks/useCameraAvailability';
 import { useCapturePhoto, usePickPhoto } from '../../hooks/useExpenseDrafts';
-import { type CameraAvailability, useCameraAvailability } from '../duty/CameraGuard';
 
 interface ExpenseCameraProps {
   draftId: string;
