@@ -80,6 +80,7 @@ export function createPreviewDevice(auth: AuthService): PreviewDevice {
     setMicrophonePermission: audioRecorder.setPermission,
     setLocationPermission: locationProvider.setPermission,
     setLocationServicesEnabled: locationProvider.setServicesEnabled,
+    setLocationStartBroken: locationProvider.setStartBroken,
     setBatteryOptimizationEnabled: notifier.setBatteryOptimizationEnabled,
     setMotion: (motion) => environmentStore.setState({ motion }),
     deliverPositions: locationProvider.deliverPositions,

@@ -40,6 +40,7 @@ export interface DeviceControls {
   setMicrophonePermission(status: PermissionStatus, promptResult?: PermissionStatus): void;
   setLocationPermission(permission: LocationPermission, promptResult?: LocationPermission): void;
   setLocationServicesEnabled(areEnabled: boolean): void;
+  setLocationStartBroken(isBroken: boolean): void;
   setBatteryOptimizationEnabled(isEnabled: boolean): void;
   setMotion(motion: Motion): void;
   /** Runs the background location task with `positions`, whether or not updates are started. */

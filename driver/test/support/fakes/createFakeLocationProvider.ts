@@ -9,6 +9,7 @@ interface LocationState {
   areServicesEnabled: boolean;
   permission: LocationPermission;
   promptResult: LocationPermission;
+  isStartBroken: boolean;
   isUpdating: boolean;
   serviceNotification: NotificationContent | null;
   coordinates: Coordinates;
@@ -19,6 +20,7 @@ export function createFakeLocationProvider() {
     areServicesEnabled: true,
     permission: 'granted',
     promptResult: 'granted',
+    isStartBroken: false,
     isUpdating: false,
     serviceNotification: null,
     coordinates: { lat: 25.1124, lon: 55.1986 },
@@ -53,8 +55,10 @@ export function createFakeLocationProvider() {
     defineTask(handlePositions) {
       taskHandler = handlePositions;
     },
-    startUpdates: async (notification) =>
-      store.setState({ isUpdating: true, serviceNotification: notification ?? null }),
+    async startUpdates(notification) {
+      if (store.getState().isStartBroken) throw new Error('Simulated failure of startUpdates');
+      store.setState({ isUpdating: true, serviceNotification: notification ?? null });
+    },
     stopUpdates: async () => store.setState({ isUpdating: false, serviceNotification: null }),
     async getCurrentPosition() {
       const access = getAccess();
@@ -70,6 +74,7 @@ export function createFakeLocationProvider() {
     store,
     isUpdating: () => store.getState().isUpdating,
     getServiceNotification: () => store.getState().serviceNotification,
+    setStartBroken: (isStartBroken: boolean) => store.setState({ isStartBroken }),
     setServicesEnabled: (areServicesEnabled: boolean) => store.setState({ areServicesEnabled }),
     /** `promptResult` is the most that prompts grant. By default only an undetermined permission changes. */
     setPermission(
