@@ -127,6 +127,8 @@ export function createTripNotifications(core: CoreServices): ServiceLifecycle {
 
   return {
     start() {
+      // A session that is known before any request came from the stored cache, as did the trips.
+      if (isOnDuty()) handleDisconnect();
       realtime.socket
         .on('trip:changed', handleTripChange)
         .on('disconnect', handleDisconnect)

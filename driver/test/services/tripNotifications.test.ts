@@ -130,6 +130,17 @@ describe('after a reconnection', () => {
     await expectNotifications(phone, [{ tripId: trip.id, title, body: ROUTE }]);
   });
 
+  it('shows a change that preceded an offline restart', async () => {
+    const { phone, trip } = await startPhoneWithTrip();
+    phone.setNetwork('offline');
+    await server.updateTrip(trip.id, { status: 'cancelled' });
+    await phone.restart();
+
+    await phone.reconnect();
+
+    await expectNotifications(phone, [{ tripId: trip.id, title: 'Trip cancelled' }]);
+  });
+
   it('shows nothing for a trip that the driver finished offline', async () => {
     const { phone, trip } = await startPhoneWithTrip({ status: 'in_progress' });
     phone.setNetwork('offline');
