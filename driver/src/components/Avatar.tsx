@@ -9,7 +9,7 @@ import { ToneView } from './ToneView';
 const SIZES = {
   small: { sizeClass: 'size-9', textVariant: 'captionStrong', iconSize: 18 },
   medium: { sizeClass: 'size-12', textVariant: 'row', iconSize: 22 },
-  large: { sizeClass: 'size-16', textVariant: 'heading', iconSize: 28 },
+  large: { sizeClass: 'size-16', textVariant: 'subtitle', iconSize: 28 },
 } as const;
 
 interface AvatarProps {

@@ -14,15 +14,18 @@ export function ListRow({ leading, title, subtitle, trailing }: ListRowProps): R
   return (
     <View className="flex-row items-center gap-3">
       {leading}
-      <View className="flex-1">
-        <Text variant="row">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
+      {/* `trailing` wraps below the text when it would leave the text too narrow to read. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <View className="shrink grow basis-24">
+          <Text variant="row">{title}</Text>
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </View>
   );
 }

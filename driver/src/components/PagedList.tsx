@@ -70,7 +70,8 @@ function PagedListFooter({ resource }: { resource: PagedResource<unknown> }): Re
       label={resource.error ? 'Could not load more. Retry' : 'Load more'}
       variant="plain"
       isCompact
-      isLoading={resource.isFetchingNextPage}
+      // fetchNextPage does nothing during any request, which includes a refetch.
+      isLoading={resource.isFetching}
       onPress={resource.fetchNextPage}
     />
   );

@@ -21,7 +21,7 @@ export const ScreenAccessoryContext = createContext<ReactNode>(null);
 interface ScreenProps extends PropsWithChildren {
   /** Uses the dark palette regardless of the system setting. */
   isDark?: boolean;
-  /** Draws the soft gold circle in the top corner. */
+  /** Draws a soft circle in the top corner. */
   hasCircle?: boolean;
   /** Omits the safe-area padding, for a screen that draws under the system bars and pads itself. */
   isFullBleed?: boolean;
@@ -45,7 +45,7 @@ export function Screen({
     <ThemeScope scheme={isDark ? 'dark' : inheritedScheme} className="flex-1">
       <FocusedStatusBar />
       <View className="flex-1 overflow-hidden bg-background" style={isFullBleed ? undefined : safeAreaStyle}>
-        {hasCircle && <View className="absolute -right-24 -top-32 size-72 rounded-full bg-primary-tint" />}
+        {hasCircle && <View className="absolute -right-24 -top-32 size-72 rounded-full bg-decoration" />}
         {!isFullBleed && accessory}
         {/* Android needs `behavior` too, because an edge-to-edge window is not resized for the keyboard. */}
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
@@ -16,6 +17,9 @@ const TABS: Record<keyof TabParamList, { label: string; icon: IconName; selected
   Profile: { label: 'Profile', icon: 'person-outline', selectedIcon: 'person' },
 };
 
+// These tabs end in a Panel that merges with the bar. The others need a border in the dark scheme.
+const PANEL_TAB_NAMES = ['Home', 'Talk'];
+
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
@@ -29,9 +33,17 @@ const styles = StyleSheet.create({
 });
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  const hasPanel = PANEL_TAB_NAMES.some((name) => name === state.routeNames[state.index]);
   return (
     <ThemeScope scheme="dark">
-      <View role="tablist" className="flex-row bg-background px-2" style={{ paddingBottom: insets.bottom }}>
+      <View
+        role="tablist"
+        className={clsx(
+          'flex-row border-t bg-background px-2',
+          hasPanel ? 'border-background' : 'border-raised',
+        )}
+        style={{ paddingBottom: insets.bottom }}
+      >
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}

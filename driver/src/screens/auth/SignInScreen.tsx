@@ -11,8 +11,8 @@ export function SignInScreen(): ReactElement {
   const isShortScreen = useIsShortScreen();
   return (
     <Screen>
-      <View className="absolute -right-40 -top-44 size-96 rounded-full bg-primary-tint" />
-      <View className="absolute -left-28 bottom-0 size-52 rounded-full bg-primary-tint" />
+      <View className="absolute -right-40 -top-44 size-96 rounded-full bg-decoration" />
+      <View className="absolute -left-28 bottom-0 size-52 rounded-full bg-decoration" />
       <ScreenBody>
         <View className={clsx('grow', isShortScreen ? 'gap-4 pt-6' : 'gap-8 pt-16')}>
           <View className={isShortScreen ? 'gap-2' : 'gap-5'}>

@@ -6,6 +6,7 @@ import {
   MINUTE_MS,
   toLocalMoment,
 } from '@amberlane/contracts';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
@@ -50,13 +51,15 @@ export function HomeHeader(): ReactElement {
 }
 
 function DutyBadge({ dutyState }: { dutyState: DutyState }): ReactElement {
+  // Home stays mounted all day, so the dot must not animate behind other screens.
+  const isFocused = useIsFocused();
   const color = DUTY_STATE_COLORS[dutyState];
   return (
     <View
       aria-live="polite"
       className="min-h-10 flex-row items-center gap-2 rounded-full border border-border bg-surface px-3.5"
     >
-      <StatusDot color={color} isPulsing={dutyState === 'online'} />
+      <StatusDot color={color} isPulsing={isFocused && dutyState === 'online'} />
       <Text variant="noticeStrong" color={color}>
         {DUTY_STATE_LABELS[dutyState]}
       </Text>

@@ -25,11 +25,11 @@ export function HomeScreen(): ReactElement {
         <TrackingWarnings />
         <SyncBanner resource={todayTrips} />
         <ResourceView
-          resource={todayTrips}
+          resource={{ ...todayTrips, refetch: refreshAll }}
           errorTitle="Could not load your day"
           skeleton={
             <>
-              <TripSkeleton />
+              <TripSkeleton hasPassenger />
               <SummaryTilesSkeleton />
             </>
           }

@@ -42,10 +42,15 @@ export function NextTripCard({ todayTrips }: { todayTrips: Trip[] }): ReactEleme
       <Divider />
       <View className="flex-row items-center gap-2.5">
         <Icon name={PASSENGER_TYPE_ICONS[trip.passengerType]} size={17} />
-        <Text color="muted" numberOfLines={1} className="flex-1">
-          <Text variant="bodyStrong">{trip.passengerName}</Text>
-          {` · ${formatCount(trip.passengerCount, trip.passengerType)}`}
-        </Text>
+        <View className="flex-1 flex-row gap-1">
+          <Text variant="bodyStrong" numberOfLines={1} className="shrink">
+            {trip.passengerName}
+          </Text>
+          <Text
+            color="muted"
+            className="shrink-0"
+          >{`· ${formatCount(trip.passengerCount, trip.passengerType)}`}</Text>
+        </View>
         <Icon name="chevron-forward" size={18} />
       </View>
     </Card>

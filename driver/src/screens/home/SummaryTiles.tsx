@@ -21,7 +21,7 @@ export function SummaryTiles({ todayTrips }: { todayTrips: Trip[] }): ReactEleme
       <Tile
         icon="car"
         tone="info"
-        value={`${completedTripCount} of ${tripCount}`}
+        value={tripCount === 0 ? '0' : `${completedTripCount} of ${tripCount}`}
         caption="trips done"
         onPress={() => navigation.navigate('Tabs', { screen: 'Trips', params: { scope: 'today' } })}
       />

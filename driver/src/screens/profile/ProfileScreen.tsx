@@ -24,7 +24,7 @@ export function ProfileScreen(): ReactElement {
         <View className="flex-row items-center gap-3.5 py-2">
           <Avatar name={driver.fullName} size="large" />
           <View className="flex-1">
-            <Text role="heading" variant="subtitle">
+            <Text role="heading" variant="subtitle" numberOfLines={2}>
               {driver.fullName}
             </Text>
             <Text color="muted">{`${driver.role} · ${driver.staffId}`}</Text>

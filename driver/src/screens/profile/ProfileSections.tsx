@@ -16,7 +16,7 @@ export function ProfileSections({ profile }: { profile: Profile }): ReactElement
         {documents.map((document) => (
           <DocumentRow key={document.id} document={document} />
         ))}
-        {documents.length === 0 && <Text color="muted">The office has not added your documents yet.</Text>}
+        {documents.length === 0 && <Text color="muted">No documents on file. Ask the office.</Text>}
       </ListCard>
 
       <SectionHeading title={vehicles.length > 1 ? 'Vehicles' : 'Vehicle'} />
@@ -24,7 +24,7 @@ export function ProfileSections({ profile }: { profile: Profile }): ReactElement
         {vehicles.map((vehicle) => (
           <VehicleRow key={vehicle.id} vehicle={vehicle} />
         ))}
-        {vehicles.length === 0 && <Text color="muted">The office has not assigned you a vehicle yet.</Text>}
+        {vehicles.length === 0 && <Text color="muted">No vehicle assigned. Ask the office.</Text>}
       </ListCard>
 
       <SectionHeading title="Employment" />

@@ -11,7 +11,7 @@ import { useColors } from '../../context/ThemeContext';
 import { getDropPinOffset, type Point } from './pinLayout';
 
 // The margins keep a pin and its label clear of the header buttons, the status bar and the sheet.
-const PIN_MARGIN = { x: 104, y: 60 };
+const PIN_MARGIN = { x: 108, y: 60 };
 const ANCHOR_SIZE = 160;
 
 const PINS = {

@@ -75,7 +75,11 @@ function UnavailableTrip({ resource }: { resource: Resource<Trip | null> }): Rea
     <Screen>
       <StackHeader title="Trip" />
       <ScreenBody>
-        <ResourceView resource={resource} skeleton={<TripSkeleton />} errorTitle="Could not load this trip">
+        <ResourceView
+          resource={resource}
+          skeleton={<TripSkeleton hasPassenger />}
+          errorTitle="Could not load this trip"
+        >
           {() => (
             <EmptyState
               icon="swap-horizontal"

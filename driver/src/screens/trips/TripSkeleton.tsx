@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Skeleton } from '../../components/Skeleton';
+import { Card, Divider } from '../../components/Card';
+import { Skeleton, SkeletonRow } from '../../components/Skeleton';
 
-export function TripSkeleton(): ReactElement {
+export function TripSkeleton({ hasPassenger = false }: { hasPassenger?: boolean }): ReactElement {
   return (
     <Card className="gap-4">
       <View className="flex-row justify-between">
@@ -12,6 +12,12 @@ export function TripSkeleton(): ReactElement {
       </View>
       <Skeleton className="h-4 w-1/2 rounded-full" />
       <Skeleton className="h-4 w-2/3 rounded-full" />
+      {hasPassenger && (
+        <>
+          <Divider />
+          <SkeletonRow />
+        </>
+      )}
     </Card>
   );
 }

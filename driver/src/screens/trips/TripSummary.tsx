@@ -74,7 +74,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
           <Stat label="Started" value={formatTime(trip.startedAt, timeZone)} />
           <Stat label="Finished" value={formatTime(trip.finishedAt, timeZone)} />
           <Stat
-            label="Took"
+            label="Duration"
             value={formatDuration(Date.parse(trip.finishedAt) - Date.parse(trip.startedAt))}
           />
         </Card>
