@@ -5,6 +5,7 @@ import type { LocationAccess, Position } from '../../adapters/locationProvider';
 import type { Unsubscribe } from '../../adapters/types';
 import type { CoreServices } from '../account';
 import type { ServiceLifecycle } from '../accountContext';
+import { DUTY_KEY } from '../duty';
 import type { ReadonlyStore } from '../persistedStore';
 import { canReadLocation, startLocationUpdates, stopLocationUpdates } from './locationUpdates';
 import { POINT_INTERVAL_MS, shouldRecordPoint } from './pointFilter';
@@ -41,7 +42,7 @@ const NO_PROBLEMS = {
 } as const;
 
 export function createTracker(core: CoreServices): Tracker {
-  const { adapters, api, clock, connection, driverId, duty } = core;
+  const { adapters, api, clock, driverId, duty, queryCache } = core;
   const { appLifecycle, locationProvider, notifier } = adapters;
   const store = createStore<TrackingStatus>(() => ({ ...NO_PROBLEMS, unsentPointCount: 0 }));
   const sessionStore = createTrackedSessionStore(core);
@@ -152,9 +153,8 @@ export function createTracker(core: CoreServices): Tracker {
           void reconcile();
         }),
         appLifecycle.subscribe((isActive) => isActive && void reconcile()),
-        connection.subscribe(({ isOffline }, previous) => {
-          if (previous.isOffline && !isOffline) void uploader.uploadPoints();
-        }),
+        // The duty is read on each reconnection and activation, and a success shows that the API is back.
+        queryCache.subscribe(DUTY_KEY, () => void uploader.uploadPoints()),
       ];
       uploader.start();
       void reconcile();

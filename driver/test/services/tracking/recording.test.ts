@@ -151,6 +151,16 @@ describe('upload', () => {
     },
   );
 
+  it('skips a long backoff delay once the server answers a read again', async () => {
+    const { phone, deliverPositionsAt, getStatus } = await startTrackedPhone(server);
+    phone.setNetwork('server_error');
+    for (const offsetS of [0, 30, 60, 90, 120, 150]) await deliverPositionsAt(offsetS);
+
+    await phone.reconnect();
+
+    await waitUntil(() => expect(getStatus().unsentPointCount).toBe(0));
+  });
+
   it('does not block recording while it is stalled', async () => {
     const { phone, deliverPositionsAt, getStatus } = await startTrackedPhone(server);
     phone.setNetwork('stalled');
