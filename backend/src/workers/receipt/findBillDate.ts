@@ -16,6 +16,8 @@ const DATE_PATTERNS = [
   String.raw`(?<!\d[ /.-]*)${MONTH_NAME}[ .]*(?<day>\d\d?)(?:st|nd|rd|th)?[ .,]*(?<year>20\d\d)`,
 ].map((source) => new RegExp(source, 'gi'));
 
+/** "0CT" and "N0V". */
+const ZERO_IN_MONTH_NAME = /0(?=ct)|(?<=n)0(?=v)/gi;
 const DATE_LABEL = /date|paid|exit/i;
 const OTHER_DATE_LABEL = /expir|valid|until|due\s*date|entry|arriv/i;
 
@@ -36,6 +38,7 @@ function parseDateMatch(match: RegExpExecArray, order: DateOrder): string | null
   if (monthIndex >= 0) return buildDate(year, String(monthIndex + 1), day);
 
   const date = buildDate(year, month, day);
+  // Only the all-numeric pattern with the year last captures `separator`, and only its order is ambiguous.
   if (!separator) return date;
   const swappedDate = buildDate(year, day, month);
   return order === 'day_first' ? (date ?? swappedDate) : (swappedDate ?? date);
@@ -43,8 +46,10 @@ function parseDateMatch(match: RegExpExecArray, order: DateOrder): string | null
 
 function findDateEvidence(line: string, order: DateOrder): Evidence<string>[] {
   if (OTHER_DATE_LABEL.test(line)) return [];
+  // Without a label or a time, the digits may be a product code or an address.
   const weight = DATE_LABEL.test(line) || /\d:\d\d/.test(line) ? 3 : 1;
-  return DATE_PATTERNS.flatMap((pattern) => [...line.matchAll(pattern)])
+  const correctedLine = line.replace(ZERO_IN_MONTH_NAME, 'o');
+  return DATE_PATTERNS.flatMap((pattern) => [...correctedLine.matchAll(pattern)])
     .flatMap((match) => parseDateMatch(match, order) ?? [])
     .map((value) => ({ value, weight }));
 }

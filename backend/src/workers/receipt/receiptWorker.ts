@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import Ocr from '@gutenye/ocr-node';
+import Ocr, { type Line } from '@gutenye/ocr-node';
 import sharp from 'sharp';
 import { estimateSkew } from './estimateSkew';
 import { isUprightText } from './isUprightText';
@@ -29,8 +29,7 @@ export async function recognizeLines(photoPath: string): Promise<string[]> {
       .rotate(orientationDegrees - skewDegrees, { background: 'white' })
       .png({ compressionLevel: 0 })
       .toBuffer();
-    // @ts-expect-error detect() is typed for a path, but passes its argument to sharp, which takes a Buffer.
-    const lines = await ocr.detect(rotatedImage);
+    const lines: Line[] = await ocr.detect(rotatedImage);
     // NFKC replaces the model's full-width punctuation with ASCII.
     if (isUprightText(lines)) return lines.map((line) => line.text.normalize('NFKC'));
   }

@@ -32,6 +32,10 @@ describe('findBillDate', () => {
     expect(findBillDate(['03/04/2026'], country)).toBe(expectedDate);
   });
 
+  it('reads a month name whose O is recognized as a zero', () => {
+    expect(findBillDate(['10 0CT 2026'], 'AE')).toBe('2026-10-10');
+  });
+
   it('uses the other order when only that gives a valid date', () => {
     expect(findBillDate(['12/28/2026'], 'AE')).toBe('2026-12-28');
   });

@@ -5,6 +5,9 @@ describe('findTotalAmount', () => {
   it.each([
     ['a card payment', ['TOTAL AED 120.50', 'VISA 120.50']],
     ['cash minus change', ['TOTAL 120.50', 'CASH 150.00', 'CHANGE 29.50']],
+    ['cash and change with misread labels', ['TOTAL 120.50', 'CA5H 150.00', 'CUANGE 29.50']],
+    ['change without a leading zero', ['TOTAL 120.50', 'CASH 121.00', 'CHANGE AED .50']],
+    ['the tax summary', ['Total 120.50', 'Standard 5% 114.76 5.74']],
     ['subtotal plus tax', ['Sub Total 114.76', 'VAT 5% 5.74', 'Total 120.50']],
     ['an item line', ['Special 95 41.70 L x 2.89 120.50', 'Total 120.50']],
     ['a second total line', ['Total incl. VAT 120.50', 'Amount due 120.50']],
@@ -14,6 +17,8 @@ describe('findTotalAmount', () => {
 
   it.each([
     ['the amount before tax', ['Amount 100.00', 'VAT Amount 5.00', 'Total Amount 105.00']],
+    ['the fee before tax', ['Parking fee 100.00', 'VAT 5% 5.00', 'Paid 105.00']],
+    ['the included tax', ['Total AED 105.00', 'VAT 5% included 5.00']],
     ['the tax total', ['Total VAT 5.00', 'Total 105.00', 'Card 105.00', 'VAT 5% 100.00 5.00']],
     ['the tax summary', ['Total 105.00', 'Cash 105.00', 'Standard 5% 100.00 5.00', 'Total 100.00 5.00']],
     ['the fuel volume', ['Total Litres 36.33', 'Diesel 105.00', 'Total 105.00']],
