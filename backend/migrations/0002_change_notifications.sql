@@ -65,12 +65,17 @@ CREATE FUNCTION publish_trip(trip trips, kind text) RETURNS void LANGUAGE sql AS
 $$;
 
 CREATE FUNCTION publish_trip_change() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  trip CONSTANT trips := CASE WHEN TG_OP = 'DELETE' THEN OLD ELSE NEW END;
 BEGIN
-  IF TG_OP = 'INSERT' THEN
-    -- An import of past trips must not raise a notification for each.
-    IF NEW.status IN ('assigned', 'in_progress') THEN
-      PERFORM publish_trip(NEW, 'assigned');
+  IF NOT ARRAY[OLD.status, NEW.status] && '{assigned, in_progress}' THEN
+    -- A write to a closed trip refreshes the lists without a notification, and an import of history
+    -- publishes nothing.
+    IF trip.scheduled_at > now() - interval '1 day' THEN
+      PERFORM publish_trip(trip, 'progressed');
     END IF;
+  ELSIF TG_OP = 'INSERT' THEN
+    PERFORM publish_trip(NEW, 'assigned');
   ELSIF TG_OP = 'DELETE' THEN
     PERFORM publish_trip(OLD, 'unassigned');
   ELSIF NEW.driver_id <> OLD.driver_id THEN

@@ -6,6 +6,8 @@ import type { Logger } from 'pino';
 import * as schema from '../models';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
+/** Without it, retries against a row that a forgotten office transaction locks would fill the pool. */
+const LOCK_TIMEOUT_MS = 4000;
 const DRIZZLE_OPTIONS = { schema, casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase<typeof schema> & { $client: Pool };
@@ -19,6 +21,7 @@ export function createDatabase(databaseUrl: string, logger?: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    lock_timeout: LOCK_TIMEOUT_MS,
   });
   // An 'error' event without a listener ends the process. The pool emits one for an idle client only,
   // so each client needs its own listener for the time that a transaction holds it.
@@ -67,7 +70,7 @@ export async function runTransaction<Result>(
 
 const NETWORK_ERROR_CODE =
   /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;
-// Connection exception, deadlock, insufficient resources, not accepting connections, operator intervention.
+// The classes of a failed connection, a deadlock, exhausted resources, a lock timeout and a shutdown.
 const TRANSIENT_SQLSTATE = /^(08|40|53|55|57)\w{3}$/;
 // pg reports these without a code.
 const CONNECTION_LOSS_MESSAGE =

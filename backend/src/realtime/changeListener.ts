@@ -3,7 +3,7 @@ import { CONNECTION_TIMEOUT_MS } from '../config/database';
 import type { Dependencies } from '../dependencies';
 import { type DatabaseChange, parseDatabaseChange } from './databaseChanges';
 
-export const HEARTBEAT_INTERVAL_MS = 10_000;
+const HEARTBEAT_INTERVAL_MS = 10_000;
 const RECONNECT_DELAY_MS = 500;
 
 interface ChangeHandlers {
@@ -17,6 +17,7 @@ export class ChangeListener {
   /** Undefined while disconnected. */
   client: Client | undefined;
   private timer: NodeJS.Timeout | undefined;
+  private reconnection = Promise.resolve();
   private isClosed = false;
 
   constructor(
@@ -48,6 +49,11 @@ export class ChangeListener {
     }, HEARTBEAT_INTERVAL_MS);
   }
 
+  /** Resolves at once while connected, and otherwise after the next onReconnect call. */
+  waitUntilConnected(): Promise<void> {
+    return this.reconnection;
+  }
+
   async close(): Promise<void> {
     this.isClosed = true;
     await this.disconnect();
@@ -72,16 +78,19 @@ export class ChangeListener {
     if (failedClient !== this.client) return;
     this.dependencies.logger.warn({ error }, 'LISTEN connection lost');
     void this.disconnect();
-    this.scheduleReconnect();
+    this.reconnection = this.reconnect();
   }
 
-  private scheduleReconnect(): void {
-    if (this.isClosed) return;
-    this.timer = setTimeout(() => {
-      this.connect().then(
-        () => this.handlers.onReconnect(),
-        () => this.scheduleReconnect(),
+  private async reconnect(): Promise<void> {
+    while (!this.client) {
+      if (this.isClosed) return;
+      await new Promise((resolve) => {
+        this.timer = setTimeout(resolve, RECONNECT_DELAY_MS);
+      });
+      await this.connect().catch((error: unknown) =>
+        this.dependencies.logger.debug({ error }, 'LISTEN retry failed'),
       );
-    }, RECONNECT_DELAY_MS);
+    }
+    this.handlers.onReconnect();
   }
 }

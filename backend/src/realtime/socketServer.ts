@@ -59,7 +59,12 @@ export async function attachRealtime(
     );
   }
 
-  io.use(async (socket, next) => next(await authenticateSocket(dependencies, socket)));
+  io.use(async (socket, next) => {
+    const error = await authenticateSocket(dependencies, socket);
+    // A socket that connects while the listener is down would miss events after its refetch.
+    if (!error) await listener.waitUntilConnected();
+    next(error);
+  });
 
   io.on('connection', (socket) => {
     const { account } = socket.data;

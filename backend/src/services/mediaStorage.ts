@@ -22,6 +22,8 @@ export async function writeMediaFile(
   content: Buffer,
 ): Promise<void> {
   await writeFile(getMediaPath(mediaDirectory, mediaId), content, { mode: 0o640, flush: true });
+  // Windows cannot fsync a directory; NTFS journals the entry instead.
+  if (process.platform === 'win32') return;
   const directory = await open(mediaDirectory);
   await directory.sync().finally(() => directory.close());
 }

@@ -1,5 +1,6 @@
 import { ACCOUNT_ROLES, type AccountRole, idSchema } from '@amberlane/contracts';
-import { and, eq, sql } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { eq, sql } from 'drizzle-orm';
 import jwt, { type SignOptions } from 'jsonwebtoken';
 import { z } from 'zod';
 import { type Database, memoize } from '../config/database';
@@ -39,28 +40,28 @@ function verifyClaims(config: Config, token: string): Claims | undefined {
   }
 }
 
-interface AccountStatement {
-  execute(claims: Claims): Promise<{ fullName: string }[]>;
-}
+type AccountLoader = DataLoader<string, { fullName: string; tokenVersion: number } | undefined>;
 
-function prepareAccountStatement(database: Database, role: AccountRole): AccountStatement {
+/** Requests that arrive in one event-loop iteration share a query. Nothing is cached beyond that. */
+function createAccountLoader(database: Database, role: AccountRole): AccountLoader {
   const table = ACCOUNT_TABLES[role];
-  return database
-    .select({ fullName: table.fullName })
+  const statement = database
+    .select({ id: table.id, fullName: table.fullName, tokenVersion: table.tokenVersion })
     .from(table)
-    .where(
-      and(
-        eq(table.id, sql.placeholder('sub')),
-        eq(table.tokenVersion, sql.placeholder('version')),
-        eq(table.active, true),
-      ),
-    )
-    .prepare(`find_${role}_account`);
+    .where(sql`${table.id} = any(${sql.placeholder('accountIds')}) and ${table.active}`)
+    .prepare(`list_active_${role}_accounts`);
+  return new DataLoader(
+    async (accountIds) => {
+      const rows = await statement.execute({ accountIds });
+      return accountIds.map((accountId) => rows.find((row) => row.id === accountId));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 }
 
-const getAccountStatements = memoize((database: Database) => ({
-  driver: prepareAccountStatement(database, 'driver'),
-  dispatcher: prepareAccountStatement(database, 'dispatcher'),
+const getAccountLoaders = memoize((database: Database) => ({
+  driver: createAccountLoader(database, 'driver'),
+  dispatcher: createAccountLoader(database, 'dispatcher'),
 }));
 
 /** Resolves to undefined when `token` is invalid or revoked, or its account is disabled. */
@@ -70,8 +71,9 @@ export async function findAccountByToken(
 ): Promise<Account | undefined> {
   const claims = verifyClaims(config, token);
   if (!claims) return undefined;
-  const [row] = await getAccountStatements(database)[claims.role].execute(claims);
-  return row && { id: claims.sub, role: claims.role, fullName: row.fullName };
+  const row = await getAccountLoaders(database)[claims.role].load(claims.sub);
+  if (row?.tokenVersion !== claims.version) return undefined;
+  return { id: claims.sub, role: claims.role, fullName: row.fullName };
 }
 
 export async function revokeTokens({ database }: Dependencies, account: Account): Promise<void> {

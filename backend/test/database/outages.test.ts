@@ -1,6 +1,7 @@
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createLogger } from '../../src/config/logger';
 import { runTransaction } from '../../src/config/database';
+import { runWithClient } from '../../src/config/databaseClient';
 import { ChangeListener } from '../../src/realtime/changeListener';
 import { parseConfig } from '../../src/config/environment';
 import { startDatabaseProxy } from '../support/databaseProxy';
@@ -97,4 +98,15 @@ it('replaces a LISTEN connection that stops answering its heartbeat', async () =
   await vi.advanceTimersByTimeAsync(16_000);
 
   await expect.poll(() => onReconnect).toHaveBeenCalledOnce();
+});
+
+it('answers 503 when an open office transaction keeps the session locked', async () => {
+  const { client, session } = await startProxiedServer();
+
+  const response = await runWithClient(testDatabase.url, async (office) => {
+    await office.query('begin; select from duty_sessions for update');
+    return client.post('/duty/break', { sessionId: session.id, action: 'start' });
+  });
+
+  expect(response.status).toBe(503);
 });

@@ -3,6 +3,7 @@ import type { trips } from '../../src/models';
 import type { Values } from '../support/factories';
 import { connectSocket } from '../support/socketClient';
 import { startTestServer } from '../support/testServer';
+import { getDaysAgo } from '../support/times';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -61,6 +62,15 @@ describe('trip:changed', () => {
     await server.runSql('delete from trips where id = $1', [trip.id]);
 
     expect(await waitForChangeKind()).toBe('unassigned');
+  });
+
+  it('has kind progressed for a recent closed trip, and is not sent for an old one', async () => {
+    const { driver, waitForEvent } = await createConnectedDriver();
+    await server.createTrip({ driverId: driver.id, status: 'completed', scheduledAt: getDaysAgo(30) });
+
+    const trip = await server.createTrip({ driverId: driver.id, status: 'completed' });
+
+    expect(await waitForEvent('trip:changed')).toEqual({ tripId: trip.id, kind: 'progressed' });
   });
 
   it('reaches both drivers of a reassignment', async () => {
