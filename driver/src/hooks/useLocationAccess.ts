@@ -55,9 +55,9 @@ const LOCATION_PROBLEMS: Record<LocationAccess | 'background_refused', LocationP
   },
   background_refused: {
     icon: 'phone-portrait',
-    title: 'Location is not set to "Always"',
+    title: 'Set location to "Always"',
     message:
-      'Sharing would stop when the screen locks. In Settings, set Location to "Always" or "Allow all the time".',
+      'Sharing would stop when the screen locks. In Settings, choose "Always" or "Allow all the time".',
     actionLabel: 'Open Settings',
     fix: 'app_settings',
   },

@@ -69,9 +69,7 @@ function StartProgress({ draft, startError, onStart }: LocationStepProps): React
         </ListCard>
       </ScreenBody>
       <ScreenFooter>
-        {startError && (
-          <RequestErrorBanner error={startError} detail="Your steps are kept. Retry to start duty." />
-        )}
+        {startError && <RequestErrorBanner error={startError} detail="Your steps are kept for the retry." />}
         <Button
           label={startError ? 'Retry' : 'Starting…'}
           icon="refresh"

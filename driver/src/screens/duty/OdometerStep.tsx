@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { PlateBadge } from '../../components/PlateBadge';
 import { ScreenBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
@@ -24,7 +25,6 @@ interface OdometerStepProps {
 
 export function OdometerStep({ vehicle, initialKm, onSubmit }: OdometerStepProps): ReactElement {
   const { lastOdometerKm } = vehicle;
-  const isShortScreen = useIsShortScreen();
   const form = useOdometerForm({
     previousKm: lastOdometerKm,
     initialKm,
@@ -32,13 +32,12 @@ export function OdometerStep({ vehicle, initialKm, onSubmit }: OdometerStepProps
     validateReading: validateStartOdometer,
     onSubmit,
   });
-  const vehicleRow = <VehicleRow vehicle={vehicle} />;
 
   return (
     <>
       <WizardHeader stepLabel="Odometer" />
       <ScreenBody>
-        {isShortScreen ? vehicleRow : <Card>{vehicleRow}</Card>}
+        <VehicleSummary vehicle={vehicle} />
         <View className="grow justify-center">
           <OdometerDisplay form={form} label="Odometer now">
             {form.digits === '' && (
@@ -57,5 +56,21 @@ export function OdometerStep({ vehicle, initialKm, onSubmit }: OdometerStepProps
       </ScreenBody>
       <OdometerControls form={form} label="Continue" distanceDescription="more than the last reading" />
     </>
+  );
+}
+
+/** A single line on short screens, where a wrapped name would push the error behind the keypad. */
+function VehicleSummary({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  return useIsShortScreen() ? (
+    <View className="flex-row items-center justify-center gap-2.5">
+      <PlateBadge plate={vehicle.plate} />
+      <Text variant="caption" color="muted" className="shrink">
+        Last reading {formatKilometres(vehicle.lastOdometerKm)}
+      </Text>
+    </View>
+  ) : (
+    <Card>
+      <VehicleRow vehicle={vehicle} />
+    </Card>
   );
 }
