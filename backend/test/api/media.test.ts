@@ -20,7 +20,10 @@ function uploadClip(content: Buffer) {
   return client.uploadFile('/media', content, { kind: 'voice_clip' });
 }
 
-/** Each fixture is a 1 s sine tone from FFmpeg. The Android one has brand mp42 and `moov` after `mdat`. */
+/**
+ * Each fixture is a 1 s sine tone encoded by FFmpeg. aac-android.m4a imitates MediaRecorder's layout:
+ * brand mp42, a 64-bit `mdat` size, and a trailing `moov` with a QuickTime-style `meta` box.
+ */
 function readAudioFixture(fileName: string) {
   return readFile(new URL(`../fixtures/${fileName}`, import.meta.url));
 }
@@ -99,8 +102,8 @@ describe('POST /media with a photo', async () => {
 describe('POST /media with a clip', async () => {
   it.each([
     ['PCM WAV', 'audio/wav', createWav()],
-    ['AAC from iOS', 'audio/mp4', await readAudioFixture('aac-ios.m4a')],
-    ['AAC from Android', 'audio/mp4', await readAudioFixture('aac-android.m4a')],
+    ['AAC with brand M4A', 'audio/mp4', await readAudioFixture('aac-ios.m4a')],
+    ["AAC in Android's layout", 'audio/mp4', await readAudioFixture('aac-android.m4a')],
   ])('serves %s unchanged as %s', async (_name, contentType, content) => {
     const { body } = await uploadClip(content);
 
