@@ -2,7 +2,7 @@ import { type Embedding, getEuclideanDistance } from './embeddings';
 import type { VerificationResult } from './faceVerifier';
 
 /** Run bench/faces.ts after changing this value. */
-export const MAX_MATCH_DISTANCE = 1.09;
+export const MAX_MATCH_DISTANCE = 1.08;
 
 /**
  * Passes when the claimed driver's template is within MAX_MATCH_DISTANCE of the selfie and nearer than every
