@@ -1,13 +1,29 @@
-import type { Database } from '@amberlane/backend/src/config/database';
+import type { Dependencies } from '@amberlane/backend/src/dependencies';
 import { trips, vehicles } from '@amberlane/backend/src/models/index';
 import type { FakeFaceVerifier } from '@amberlane/backend/test/support/fakeFaceVerifier';
-import { getFirstName, OVERDUE_TRIP_WINDOW_MS } from '@amberlane/contracts';
+import {
+  formatRelativeDate,
+  formatTime,
+  getFirstName,
+  getLocalDate,
+  OVERDUE_TRIP_WINDOW_MS,
+} from '@amberlane/contracts';
 import { and, desc, eq, gt, or } from 'drizzle-orm';
 import { Router } from 'express';
 import { type DevState, FACE_RESULTS, type FaceResult, type HandoverCode } from '../shared/devApi';
 
+type DevDependencies = Dependencies & { faceVerifier: FakeFaceVerifier };
+
+function formatPickup(scheduledAt: Date, timeZone: string): string {
+  const dayLabel = formatRelativeDate(
+    getLocalDate(scheduledAt, timeZone),
+    getLocalDate(Date.now(), timeZone),
+  );
+  return `${dayLabel} ${formatTime(scheduledAt, timeZone)}`;
+}
+
 /** Returns the next code of each open trip: trips in progress first, then by pickup time. */
-async function listHandoverCodes(database: Database): Promise<HandoverCode[]> {
+async function listHandoverCodes({ config, database }: Dependencies): Promise<HandoverCode[]> {
   const isInProgress = eq(trips.status, 'in_progress');
   const isRecent = gt(trips.scheduledAt, new Date(Date.now() - OVERDUE_TRIP_WINDOW_MS));
   const openTrips = await database
@@ -20,7 +36,7 @@ async function listHandoverCodes(database: Database): Promise<HandoverCode[]> {
     tripId: trip.id,
     driverId: trip.driverId,
     passengerName: getFirstName(trip.passengerName),
-    scheduledAt: trip.scheduledAt.toISOString(),
+    pickupLabel: formatPickup(trip.scheduledAt, config.salon.timeZone),
     ...(trip.status === 'assigned'
       ? { action: 'start', code: trip.startCode }
       : { action: 'finish', code: trip.finishCode }),
@@ -28,13 +44,8 @@ async function listHandoverCodes(database: Database): Promise<HandoverCode[]> {
 }
 
 /** The routes behind the preview's controls. They have no authentication, so serve them on loopback only. */
-export function createDevRouter({
-  database,
-  faceVerifier,
-}: {
-  database: Database;
-  faceVerifier: FakeFaceVerifier;
-}): Router {
+export function createDevRouter(dependencies: DevDependencies): Router {
+  const { database, faceVerifier } = dependencies;
   let faceResult: FaceResult = 'passed';
 
   async function getDevState(): Promise<DevState> {
@@ -42,7 +53,7 @@ export function createDevRouter({
     return {
       faceResult,
       vehicles: vehicleRows.map(({ qrCode, plate, model }) => ({ qrCode, label: `${plate} ${model}` })),
-      handoverCodes: await listHandoverCodes(database),
+      handoverCodes: await listHandoverCodes(dependencies),
     };
   }
 

@@ -35,7 +35,7 @@ await runSupervised(async (supervisor) => {
   console.log('Bundling the preview. The first run takes about a minute.');
   startMetro(supervisor, {
     workspace: 'dev',
-    cliArguments: ['--web', '--localhost', '--port', String(metroPort)],
+    cliArguments: ['--localhost', '--port', String(metroPort)],
     environment: { EXPO_PUBLIC_API_URL: backend.url },
     isInteractive: false,
   });

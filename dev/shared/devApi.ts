@@ -14,7 +14,7 @@ export interface HandoverCode {
   tripId: string;
   driverId: string;
   passengerName: string;
-  scheduledAt: string;
+  pickupLabel: string;
   action: TripAction;
   code: string;
 }

@@ -30,11 +30,6 @@ export function ActivityPanel({ device, state }: DeviceConnection): ReactNode {
 
   return (
     <Panel title="Notifications and links">
-      {dutyNotification && (
-        <div className="row notification">
-          <RowText title={dutyNotification.title} detail={dutyNotification.body} />
-        </div>
-      )}
       {tripNotifications.map(({ tripId, title, body }) => (
         <button key={tripId} className="row notification" onClick={() => openTrip(tripId)}>
           <RowText title={title} detail={body} />
@@ -44,6 +39,11 @@ export function ActivityPanel({ device, state }: DeviceConnection): ReactNode {
       {latestLink && (
         <div key={state.openedLinks.length} className="row notification">
           <RowText {...describeLink(latestLink)} />
+        </div>
+      )}
+      {dutyNotification && (
+        <div className="row notification">
+          <RowText title={dutyNotification.title} detail={dutyNotification.body} />
         </div>
       )}
       {!dutyNotification && !latestLink && tripNotifications.length === 0 && (

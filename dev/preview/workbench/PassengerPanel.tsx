@@ -1,7 +1,5 @@
-import { formatTime } from '@amberlane/contracts';
 import type { ReactNode } from 'react';
 import type { DevState } from '../../shared/devApi';
-import { previewConfig } from '../previewConfig';
 import { Panel, RowText } from './controls';
 
 const MAX_ROW_COUNT = 4;
@@ -16,12 +14,9 @@ export function PassengerPanel({ devState, driverId }: PassengerPanelProps): Rea
 
   return (
     <Panel title="The passenger says">
-      {handoverCodes.slice(0, MAX_ROW_COUNT).map(({ tripId, passengerName, scheduledAt, action, code }) => (
+      {handoverCodes.slice(0, MAX_ROW_COUNT).map(({ tripId, passengerName, pickupLabel, action, code }) => (
         <div key={tripId} className="row">
-          <RowText
-            title={passengerName}
-            detail={`${formatTime(scheduledAt, previewConfig.timeZone)} trip, ${action} code`}
-          />
+          <RowText title={passengerName} detail={`${pickupLabel} · ${action} code`} />
           <span className="handover-code">{code}</span>
         </div>
       ))}
