@@ -15,7 +15,7 @@ export interface ReceiptReaderOptions {
 export function createReceiptReader({ country }: ReceiptReaderOptions): ReceiptReader {
   const runner = createWorkerRunner<typeof receiptWorker>({
     moduleUrl: new URL('./receiptWorker.js', import.meta.url),
-    taskTimeoutMs: 20_000,
+    taskTimeoutMs: 30_000,
     maxPendingTaskCount: 4,
     // The OCR library's memory grows with each photo, and only the end of its process releases it.
     runtime: 'child_process',

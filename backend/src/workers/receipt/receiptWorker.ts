@@ -9,8 +9,14 @@ const MAX_IMAGE_SIZE_PX = 1600;
 const ORIENTATIONS_DEGREES = [0, 90, 270, 180];
 
 const ocr = await Ocr.create({
-  // Half of the cores, two at most, so that the server and the face worker keep the others.
-  onnxOptions: { intraOpNumThreads: availableParallelism() >= 4 ? 2 : 1 },
+  onnxOptions: {
+    // The other cores are left to the server and the face worker.
+    intraOpNumThreads: availableParallelism() >= 4 ? 2 : 1,
+    // By default a waiting inference thread spins, which takes CPU time from other requests.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    // Memory patterns are planned per input shape, and each text line has another shape.
+    enableMemPattern: false,
+  },
 });
 
 /** Returns the text lines of the photo from top to bottom, or none when no orientation is legible. */
