@@ -54,6 +54,9 @@ export const ERROR_MESSAGES = {
   bill_date_in_future: 'The bill date cannot be in the future.',
   bill_date_too_old: 'The bill date cannot be more than 30 days ago.',
   expense_reviewed: 'The office has already decided on this bill, so it cannot be changed.',
+
+  conflict: 'This has changed in the meantime. Check it and try again.',
+  expense_edited: 'The driver has just edited this bill. Check the new figures, then decide again.',
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_MESSAGES;

@@ -13,3 +13,14 @@ export const mediaUrlSchema = z
 export const uploadRequestSchema = z.object({ kind: z.enum(UPLOAD_KINDS) });
 export const uploadResponseSchema = z.object({ url: mediaUrlSchema });
 export type UploadResponse = z.infer<typeof uploadResponseSchema>;
+
+export interface LocalFile {
+  uri: string;
+  mimeType: string;
+}
+
+/** A file on the API server, with the headers that authorize its download. */
+export interface MediaSource {
+  uri: string;
+  headers: Record<string, string>;
+}

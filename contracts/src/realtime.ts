@@ -7,7 +7,7 @@ import type { ChannelMember, SendClipRequest, VoiceClip } from './voiceClips';
  * - `edited`: the time, route, passenger, notes or codes changed.
  * - `completed`: completed by the office instead of by the finish code.
  * - `unlocked`: the office reset the wrong-code count.
- * - `progressed`: the result of the driver's own code entry.
+ * - `progressed`: the driver's own code entry, or any other change that needs no notification.
  */
 export type TripChangeKind =
   'assigned' | 'unassigned' | 'edited' | 'cancelled' | 'completed' | 'unlocked' | 'progressed';

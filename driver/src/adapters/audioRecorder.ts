@@ -1,16 +1,7 @@
-import type { LocalFile, PermissionStatus } from './types';
+import type { Recording } from '@amberlane/contracts/talk';
+import type { PermissionStatus } from './types';
 
-export interface RecordedAudio {
-  file: LocalFile;
-  durationMs: number;
-}
-
-export interface Recording {
-  /** Returns the current microphone level, from 0 to 1. */
-  getInputLevel(): number;
-  /** Closes the microphone. Resolves to null when the recording failed. Call it exactly once. */
-  stop(): Promise<RecordedAudio | null>;
-}
+export type { RecordedAudio, Recording } from '@amberlane/contracts/talk';
 
 export interface AudioRecorder {
   getPermission(): Promise<PermissionStatus>;

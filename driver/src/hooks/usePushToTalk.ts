@@ -1,7 +1,7 @@
+import type { ActiveRecording, PressOutcome } from '@amberlane/contracts/talk';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../context/ServicesContext';
-import type { ActiveRecording, PressOutcome } from '../services/talk/pushToTalk';
 
 const OUTCOME_DISPLAY_MS = 3000;
 

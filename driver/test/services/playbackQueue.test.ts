@@ -1,6 +1,6 @@
 import type { VoiceClip } from '@amberlane/contracts';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { createPlaybackQueue, PLAYBACK_STALL_TIMEOUT_MS } from '../../src/services/talk/playbackQueue';
+import { createPlaybackQueue, PLAYBACK_STALL_TIMEOUT_MS } from '@amberlane/contracts/talk';
 import { createFakeAudioPlayer } from '../support/fakes/createFakeAudioPlayer';
 
 beforeEach(() => void vi.useFakeTimers());

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { createPushToTalk } from '../../src/services/talk/pushToTalk';
+import { createPushToTalk } from '@amberlane/contracts/talk';
 import { createFakeAdapters } from '../support/fakes/createFakeAdapters';
 
 beforeEach(() => void vi.useFakeTimers());

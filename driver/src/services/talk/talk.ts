@@ -1,4 +1,10 @@
 import type { ChannelMember } from '@amberlane/contracts';
+import {
+  createPlaybackQueue,
+  createPushToTalk,
+  type PlaybackQueue,
+  type PushToTalk,
+} from '@amberlane/contracts/talk';
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../adapters/types';
 import type { CoreServices } from '../account';
@@ -6,8 +12,6 @@ import type { ServiceLifecycle } from '../accountContext';
 import type { ReadonlyStore } from '../persistedStore';
 import { type ClipHistory, createClipHistory } from './clipHistory';
 import { type ClipSender, createClipSender } from './clipSender';
-import { createPlaybackQueue, type PlaybackQueue } from './playbackQueue';
-import { createPushToTalk, type PushToTalk } from './pushToTalk';
 
 export interface TalkService extends ServiceLifecycle {
   members: ReadonlyStore<ChannelMember[]>;

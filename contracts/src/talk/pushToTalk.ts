@@ -1,9 +1,7 @@
-import { MAX_CLIP_DURATION_MS, MIN_CLIP_DURATION_MS } from '@amberlane/contracts';
 import { Mutex } from 'async-mutex';
-import { createStore } from 'zustand/vanilla';
-import type { AudioRecorder, RecordedAudio } from '../../adapters/audioRecorder';
-import type { Haptics } from '../../adapters/haptics';
-import type { ReadonlyStore } from '../persistedStore';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { MAX_CLIP_DURATION_MS, MIN_CLIP_DURATION_MS } from '../voiceClips';
+import type { RecordedAudio, Recording } from './audio';
 import type { PlaybackQueue } from './playbackQueue';
 
 export type PressOutcome = 'recorded' | 'cancelled' | 'too_short' | 'failed';
@@ -21,7 +19,7 @@ export interface PushToTalkState {
 }
 
 export interface PushToTalk {
-  store: ReadonlyStore<PushToTalkState>;
+  store: StoreApi<PushToTalkState>;
   /** Resolves after the press has ended and the microphone has closed. */
   startPress(): Promise<PressOutcome>;
   releasePress(): void;
@@ -29,8 +27,8 @@ export interface PushToTalk {
 }
 
 interface PushToTalkDependencies {
-  audioRecorder: AudioRecorder;
-  haptics: Haptics;
+  audioRecorder: { startRecording(maxDurationMs: number): Promise<Recording> };
+  haptics?: { play(pattern: 'impact' | 'error'): void };
   playbackQueue: Pick<PlaybackQueue, 'suspend' | 'resume'>;
   onRecorded(audio: RecordedAudio): Promise<void>;
 }
@@ -83,13 +81,13 @@ export function createPushToTalk({
       activePress = press;
       store.setState({ isPressed: true });
       // iOS suppresses haptics while the microphone is open, so they play before and after.
-      haptics.play('impact');
+      haptics?.play('impact');
 
       return mutex.runExclusive(async () => {
         playbackQueue.suspend();
         const outcome = await recordPress(press).catch((): PressOutcome => 'failed');
         playbackQueue.resume();
-        haptics.play(outcome === 'recorded' ? 'impact' : 'error');
+        haptics?.play(outcome === 'recorded' ? 'impact' : 'error');
         return outcome;
       });
     },

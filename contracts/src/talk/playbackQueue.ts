@@ -1,8 +1,7 @@
-import type { VoiceClip } from '@amberlane/contracts';
-import { createStore } from 'zustand/vanilla';
-import type { AudioPlayer, Playback } from '../../adapters/audioPlayer';
-import type { MediaSource } from '../../adapters/types';
-import type { ReadonlyStore } from '../persistedStore';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { MediaSource } from '../media';
+import type { VoiceClip } from '../voiceClips';
+import type { AudioPlayer, Playback } from './audio';
 
 /** A clip whose position does not advance for this long has failed to load or lost audio focus. */
 export const PLAYBACK_STALL_TIMEOUT_MS = 10_000;
@@ -15,7 +14,7 @@ export interface PlaybackState {
 
 /** Plays clips one at a time, in order. */
 export interface PlaybackQueue {
-  store: ReadonlyStore<PlaybackState>;
+  store: StoreApi<PlaybackState>;
   enqueueClip(clip: VoiceClip): void;
   /** Replaces the current clip. The rest of the queue follows it. */
   playClipNow(clip: VoiceClip): void;
