@@ -50,7 +50,7 @@ export function SegmentedControl<Value extends string>({
             )}
           >
             {segment.icon && <Icon name={segment.icon} size={16} color={color} />}
-            <Text variant="noticeStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.25}>
+            <Text variant="noticeStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
               {segment.label}
             </Text>
           </Pressable>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, DisabledReason } from '../../components/Button';
 import { CallOfficeButton } from '../../components/CallOfficeButton';
+import { Divider } from '../../components/Card';
 import { ErrorPill } from '../../components/ErrorPill';
 import { ScreenFooter } from '../../components/Screen';
 import { useOpenLink } from '../../components/useOpenLink';
@@ -23,28 +24,31 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement | null {
   if (!isTripOpen(trip)) return null;
 
   return (
-    <ScreenFooter>
-      {isLocked && <ErrorPill message={TRIP_LOCKED_MESSAGE} />}
-      {!isLocked && errorCode && <DisabledReason reason={ERROR_MESSAGES[errorCode]} />}
-      <View className="flex-row gap-2.5">
-        <Button
-          label="Navigate"
-          icon="navigate"
-          variant="secondary"
-          onPress={openDirections}
-          className="flex-1"
-        />
-        {isLocked ? (
-          <CallOfficeButton className="flex-1" />
-        ) : (
+    <>
+      <Divider />
+      <ScreenFooter>
+        {isLocked && <ErrorPill message={TRIP_LOCKED_MESSAGE} />}
+        {!isLocked && errorCode && <DisabledReason reason={ERROR_MESSAGES[errorCode]} />}
+        <View className="flex-row gap-2.5">
           <Button
-            label={TRIP_ACTION_LABELS[action]}
-            isDisabled={errorCode !== null}
-            onPress={() => navigation.navigate('TripCode', { tripId: trip.id, action })}
+            label="Navigate"
+            icon="navigate"
+            variant="secondary"
+            onPress={openDirections}
             className="flex-1"
           />
-        )}
-      </View>
-    </ScreenFooter>
+          {isLocked ? (
+            <CallOfficeButton className="flex-1" />
+          ) : (
+            <Button
+              label={TRIP_ACTION_LABELS[action]}
+              isDisabled={errorCode !== null}
+              onPress={() => navigation.navigate('TripCode', { tripId: trip.id, action })}
+              className="flex-1"
+            />
+          )}
+        </View>
+      </ScreenFooter>
+    </>
   );
 }

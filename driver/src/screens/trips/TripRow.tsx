@@ -40,13 +40,13 @@ export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactEle
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
       className="gap-2.5"
     >
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
         <Text variant="heading" color={trip.status === 'cancelled' ? 'muted' : 'text'}>
           {time}
         </Text>
-        <View className="flex-1 flex-row items-center gap-1">
+        <View className="grow flex-row items-center gap-1">
           <Icon name={PASSENGER_TYPE_ICONS[trip.passengerType]} size={14} color="muted" />
-          <Text variant="captionStrong" color="muted" numberOfLines={1} className="shrink">
+          <Text variant="captionStrong" color="muted">
             {passengerType}
           </Text>
         </View>
