@@ -8,7 +8,10 @@ export interface NotificationContent {
 export interface Notifier {
   /** Resolves whether or not the driver allows notifications. */
   requestPermission(): Promise<void>;
-  /** Starts Android's foreground service or updates its text. Call it only while the app is active. */
+  /**
+   * Starts Android's foreground service or updates its text, and does nothing on iOS.
+   * A start rejects unless the app is active and has the location permission.
+   */
   showDutyNotification(content: NotificationContent): Promise<void>;
   removeDutyNotification(): Promise<void>;
   /** Plays a sound, and replaces an earlier notification for `tripId`. */
