@@ -15,6 +15,6 @@ await build({
   sourcemap: true,
   packages: 'external',
   // contracts is TypeScript source, which Node cannot import, so it is the one package that gets inlined.
-  alias: { '@amberlane/contracts': '../contracts/src/index.ts' },
+  alias: { '@amberlane/contracts': '../contracts/src' },
   logLevel: 'info',
 });

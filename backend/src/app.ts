@@ -1,10 +1,12 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { createConsoleRouter } from './consoleFiles';
 import type { Dependencies } from './dependencies';
 import { requireAccount } from './middleware/authentication';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errors';
 import { setApiHeaders } from './middleware/headers';
 import { parseJsonBody } from './middleware/requestParsing';
+import { createAdminRouter } from './routes/admin';
 import { createAuthRouter } from './routes/auth';
 import { createDutyRouter } from './routes/duty';
 import { createExpenseRouter } from './routes/expenses';
@@ -38,6 +40,9 @@ export function createApp(dependencies: Dependencies): Express {
   app.use('/clips', requireDriverOrDispatcher, createVoiceClipRouter(dependencies));
   app.use('/auth', createAuthRouter(dependencies));
   app.use('/health', createHealthRouter(dependencies));
+  app.use('/admin/api', createAdminRouter(dependencies));
+  app.use('/admin', createConsoleRouter(dependencies.config));
+  app.get('/', (_request, response) => response.redirect('/admin/'));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(dependencies.logger));

@@ -1,7 +1,7 @@
 import dotenv from 'dotenv';
 import { createApp } from './app';
 import { createDatabase } from './config/database';
-import { type Config, ConfigurationError, parseConfig } from './config/environment';
+import { type Config, parseConfig, runEntryPoint } from './config/environment';
 import { createLogger } from './config/logger';
 import { closeDependencies, type Dependencies } from './dependencies';
 import { startHttpServer } from './httpServer';
@@ -47,10 +47,4 @@ async function runServer(): Promise<void> {
   logger.info('Server stopped');
 }
 
-try {
-  await runServer();
-} catch (error) {
-  if (!(error instanceof ConfigurationError)) throw error;
-  console.error(error.message);
-  process.exit(1);
-}
+await runEntryPoint(runServer);

@@ -34,6 +34,10 @@ export function formatTime(instant: Instant, timeZone: string): string {
   return toLocalMoment(instant, timeZone).format('HH:mm');
 }
 
+export function formatDateTime(instant: Instant, timeZone: string): string {
+  return toLocalMoment(instant, timeZone).format('D MMM YYYY, HH:mm');
+}
+
 export function formatDate(date: string): string {
   return toCalendarMoment(date).format('D MMM YYYY');
 }

@@ -1,6 +1,7 @@
 import { createSecretKey, type KeyObject } from 'node:crypto';
 import path from 'node:path';
 import { isKnownTimeZone, type Salon } from '@amberlane/contracts';
+import type { DispatcherAccount } from '@amberlane/contracts/admin';
 import { type CountryCode, isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 
@@ -8,6 +9,16 @@ const MIN_JWT_SECRET_LENGTH = 32;
 
 /** A problem that the operator can fix. Entry points print its message without a stack trace. */
 export class ConfigurationError extends Error {}
+
+export async function runEntryPoint(run: () => Promise<void>): Promise<void> {
+  try {
+    await run();
+  } catch (error) {
+    if (!(error instanceof ConfigurationError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}
 
 export interface Config {
   databaseUrl: string;
@@ -20,6 +31,7 @@ export interface Config {
   /** The number of reverse proxies in front of the server, or their addresses. */
   trustProxy: number | string[];
   retentionDays: number | undefined;
+  mapTiles: DispatcherAccount['mapTiles'];
 }
 
 const requiredSchema = z.string('is required').trim();
@@ -64,18 +76,37 @@ const environmentSchema = z.object({
     )
     .default(0),
   RETENTION_DAYS: createIntegerSchema(1, 36_500).optional(),
+  MAP_TILE_URL: z
+    .string()
+    .trim()
+    .refine(
+      (url) => /^https?:.*\{z\}/.test(url) && URL.canParse(url),
+      'must have the form https://tiles.example.com/{z}/{x}/{y}.png',
+    )
+    .optional(),
+  MAP_TILE_ATTRIBUTION: z.string().default(''),
 });
 
 /** Throws a ConfigurationError that names each invalid variable. A blank variable counts as unset. */
-export function parseConfig(environment: Record<string, string | undefined>): Config {
+function parseVariables<Variables>(
+  schema: z.ZodType<Variables>,
+  environment: NodeJS.Dict<string>,
+): Variables {
   const setVariables = Object.entries(environment).filter(([, value]) => value?.trim());
-  const result = environmentSchema.safeParse(Object.fromEntries(setVariables));
+  const result = schema.safeParse(Object.fromEntries(setVariables));
   if (!result.success) {
     const lines = result.error.issues.map((issue) => `  ${String(issue.path[0])} ${issue.message}`);
     throw new ConfigurationError(['Invalid configuration (see .env.example):', ...lines].join('\n'));
   }
+  return result.data;
+}
 
-  const variables = result.data;
+export function parseDatabaseUrl(environment: NodeJS.Dict<string>): string {
+  return parseVariables(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}
+
+export function parseConfig(environment: NodeJS.Dict<string>): Config {
+  const variables = parseVariables(environmentSchema, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
     jwtKey: createSecretKey(variables.JWT_SECRET, 'utf8'),
@@ -91,5 +122,8 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     port: variables.PORT,
     trustProxy: variables.TRUST_PROXY,
     retentionDays: variables.RETENTION_DAYS,
+    mapTiles: variables.MAP_TILE_URL
+      ? { url: variables.MAP_TILE_URL, attribution: variables.MAP_TILE_ATTRIBUTION }
+      : null,
   };
 }

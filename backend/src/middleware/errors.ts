@@ -33,6 +33,8 @@ const HTTP_STATUSES: Partial<Record<ErrorCode, number>> = {
   trip_not_started: 409,
   trip_locked: 409,
   expense_reviewed: 409,
+  expense_edited: 409,
+  conflict: 409,
 
   payload_too_large: 413,
   image_too_large: 413,

@@ -4,7 +4,7 @@ import {
   MAX_SESSION_DISTANCE_KM,
   SESSION_STATES,
 } from '@amberlane/contracts';
-import { relations, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import {
   check,
   doublePrecision,
@@ -48,6 +48,7 @@ export const dutySessions = pgTable(
       .on(table.vehicleId)
       .where(sql`${table.endedAt} is null`),
     index('duty_sessions_driver_index').on(table.driverId, table.startedAt),
+    index('duty_sessions_vehicle_index').on(table.vehicleId, table.startedAt),
     check('duty_sessions_state_valid', isOneOf(table.state, SESSION_STATES)),
     check('duty_sessions_face_check_valid', isOneOf(table.faceCheck, FACE_CHECK_STATUSES)),
     check(
@@ -102,12 +103,3 @@ export const locationPoints = pgTable(
     check('location_points_position_valid', isPosition(table.lat, table.lon)),
   ],
 );
-
-export const dutySessionRelations = relations(dutySessions, ({ one, many }) => ({
-  vehicle: one(vehicles, { fields: [dutySessions.vehicleId], references: [vehicles.id] }),
-  breaks: many(breakPeriods),
-}));
-
-export const breakPeriodRelations = relations(breakPeriods, ({ one }) => ({
-  session: one(dutySessions, { fields: [breakPeriods.sessionId], references: [dutySessions.id] }),
-}));

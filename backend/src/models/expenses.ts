@@ -36,6 +36,8 @@ export const expenses = pgTable(
     index('expenses_unread_index')
       .on(table.driverId)
       .where(sql`${table.isUnread}`),
+    index('expenses_status_index').on(table.status, table.createdAt, table.id),
+    index('expenses_bill_date_index').on(table.billDate),
     check('expenses_type_valid', isOneOf(table.type, EXPENSE_TYPES)),
     check('expenses_status_valid', isOneOf(table.status, EXPENSE_STATUSES)),
     check('expenses_amount_in_range', isInRange(table.amount, 0.01, MAX_EXPENSE_AMOUNT)),

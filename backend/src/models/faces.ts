@@ -43,6 +43,7 @@ export const faceChecks = pgTable(
   },
   (table) => [
     index('face_checks_driver_index').on(table.driverId, table.createdAt),
+    index('face_checks_created_index').on(table.createdAt),
     index('face_checks_pending_index')
       .on(table.createdAt)
       .where(sql`${table.status} = 'pending'`),

@@ -3,6 +3,8 @@ export * from './duty';
 export * from './expenses';
 export * from './faces';
 export * from './media';
+export * from './overrides';
+export * from './relations';
 export * from './trips';
 export * from './vehicles';
 export * from './voiceClips';

@@ -53,6 +53,9 @@ export const trips = pgTable(
       .on(table.driverId, table.finishedAt, table.id)
       .where(sql`${table.status} = 'completed'`),
     index('trips_schedule_index').on(table.scheduledAt, table.id),
+    index('trips_open_attempts_index')
+      .on(table.codeAttempts)
+      .where(isOneOf(table.status, ['assigned', 'in_progress'])),
     check('trips_status_valid', isOneOf(table.status, TRIP_STATUSES)),
     check('trips_passenger_type_valid', isOneOf(table.passengerType, PASSENGER_TYPES)),
     check('trips_passenger_count_positive', sql`${table.passengerCount} > 0`),
@@ -88,6 +91,7 @@ export const tripCodeAttempts = pgTable(
   (table) => [
     index('trip_code_attempts_trip_index').on(table.tripId),
     index('trip_code_attempts_session_index').on(table.sessionId),
+    index('trip_code_attempts_outcome_index').on(table.outcome, table.receivedAt),
     check('trip_code_attempts_action_valid', isOneOf(table.action, TRIP_ACTIONS)),
   ],
 );

@@ -11,13 +11,13 @@ import { type Account, issueToken, revokeTokens } from './tokens';
 import { listAssignedVehicles } from './vehicles';
 
 /** A number copied from a contacts app is often wrapped in invisible direction marks (category Cf). */
-function cleanIdentifier(identifier: string): string {
+export function cleanIdentifier(identifier: string): string {
   return normalizeDigits(identifier)
     .replace(/\p{Cf}/gu, '')
     .trim();
 }
 
-function parsePhoneNumber(text: string, defaultCountry: CountryCode): PhoneNumber | undefined {
+export function parsePhoneNumber(text: string, defaultCountry: CountryCode): PhoneNumber | undefined {
   return parsePhoneNumberFromString(cleanIdentifier(text), { defaultCountry, extract: false });
 }
 

@@ -1,5 +1,6 @@
-import { type Page, timestampSchema } from '@amberlane/contracts';
-import type { z } from 'zod';
+import { idSchema, type Page, timestampSchema } from '@amberlane/contracts';
+import { type Column, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
 import { createFieldError } from './serviceError';
 
 /** Fills the id position in the sort key that precedes a first page. */
@@ -13,6 +14,24 @@ export function parseCursor<SortKey>(sortKeySchema: z.ZodType<SortKey>, cursor: 
   const result = sortKeySchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(','));
   if (!result.success) throw createFieldError('cursor', 'Must be the nextCursor of an earlier page');
   return result.data;
+}
+
+export const timeSortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
+
+/** The keyset condition of a list that is sorted by a time and an id. Undefined for the first page. */
+export function isPastCursor(
+  cursor: string | undefined,
+  timeColumn: Column,
+  idColumn: Column,
+  direction: 'ascending' | 'descending',
+): SQL | undefined {
+  if (!cursor) return undefined;
+  const [time, id] = parseCursor(timeSortKeySchema, cursor);
+  return sql`(${timeColumn}, ${idColumn}) ${direction === 'ascending' ? sql`>` : sql`<`} (${time}, ${id})`;
+}
+
+export function toSinglePage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
 }
 
 interface PageOptions<Row, Item> {

@@ -6,7 +6,7 @@ import { documents, type DriverRow, drivers } from '../models';
 import { requireFound } from './serviceError';
 import { listAssignedVehicles } from './vehicles';
 
-export function toDriver(row: DriverRow, assignedVehicles: Vehicle[]): Driver {
+export function toDriver(row: DriverRow, assignedVehicles: Pick<Vehicle, 'id'>[]): Driver {
   const { id, fullName, phone, staffId, photoUrl, employmentStart, role, active } = row;
   const assignedVehicleIds = assignedVehicles.map((vehicle) => vehicle.id);
   return { id, fullName, phone, staffId, photoUrl, employmentStart, role, active, assignedVehicleIds };

@@ -1,4 +1,5 @@
 import { ERROR_MESSAGES, type ErrorCode, type Rejection } from '@amberlane/contracts';
+import { DatabaseError } from 'pg';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 import { isTransientDatabaseError } from '../config/database';
@@ -21,15 +22,38 @@ export class ServiceError extends Error {
   }
 }
 
+/** Constraints that valid input can violate, and that only the database can check without a race. */
+const CONSTRAINT_CONFLICTS: Partial<Record<string, ErrorDetails>> = {
+  drivers_phone_unique: { field: 'phone', message: 'Another driver has this phone number.' },
+  drivers_staff_id_unique: { field: 'staffId', message: 'Another driver has this staff ID.' },
+  enrolment_photos_at_most_three: {
+    field: 'file',
+    message: 'A driver can have three photos. Remove one first.',
+  },
+};
+
+function findConstraintConflict(error: unknown): ErrorDetails | undefined {
+  const cause = error instanceof Error ? error.cause : undefined;
+  return cause instanceof DatabaseError && cause.constraint
+    ? CONSTRAINT_CONFLICTS[cause.constraint]
+    : undefined;
+}
+
 /** Logs an unexpected `error` and replaces it with one that reveals no internals. */
 export function toServiceError(error: unknown, logger: Logger): ServiceError {
   if (error instanceof ServiceError) return error;
+  const conflict = findConstraintConflict(error);
+  if (conflict) return new ServiceError('conflict', conflict);
   logger.error({ error }, 'Unexpected error');
   return new ServiceError(isTransientDatabaseError(error) ? 'service_unavailable' : 'internal_error');
 }
 
 export function createFieldError(field: string, reason: string): ServiceError {
   return new ServiceError('invalid_request', { field, message: `${field}: ${reason}` });
+}
+
+export function createConflictError(message: string, field?: string): ServiceError {
+  return new ServiceError('conflict', { field, message });
 }
 
 /** For a client-generated id that is already the key of an unrelated row. */

@@ -3,18 +3,17 @@ import {
   getAreaName,
   getFirstName,
   getTodayWindow,
-  idSchema,
   type Page,
+  type TodayWindow,
   type Trip,
   type TripListQuery,
   type TripScope,
 } from '@amberlane/contracts';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { type Database, memoize, type Queryable } from '../config/database';
 import type { Dependencies } from '../dependencies';
 import { type TripRow, trips } from '../models';
-import { createPage, cursorTimestampSchema, NIL_ID, parseCursor } from './pagination';
+import { createPage, NIL_ID, parseCursor, timeSortKeySchema } from './pagination';
 import { requireFound } from './serviceError';
 
 /** Returns the trip as its driver may see it: without the codes and the passenger's last name. */
@@ -58,6 +57,17 @@ export async function hasTripInProgress(queryable: Queryable, driverId: string):
   );
 }
 
+export function isInTodayScope({
+  overdueStart,
+  start,
+  end,
+}: Record<keyof TodayWindow, Date | Placeholder>): SQL {
+  return sql`(${trips.status} = 'in_progress' or (
+    ${trips.scheduledAt} >= ${overdueStart} and ${trips.scheduledAt} < ${end}
+    and (${trips.status} = 'assigned' or ${trips.scheduledAt} >= ${start})
+  ))`;
+}
+
 interface ScopeDefinition {
   /** The SQL equivalent of isTripInScope. Its placeholders are the fields of TodayWindow. */
   condition: SQL;
@@ -70,11 +80,11 @@ interface ScopeDefinition {
 // Statuses are literals, because a cached plan cannot match a partial index against a bind parameter.
 const SCOPES: Record<TripScope, ScopeDefinition> = {
   today: {
-    condition: sql`${trips.status} = 'in_progress' or (
-      ${trips.scheduledAt} >= ${sql.placeholder('overdueStart')}
-      and ${trips.scheduledAt} < ${sql.placeholder('end')}
-      and (${trips.status} = 'assigned' or ${trips.scheduledAt} >= ${sql.placeholder('start')})
-    )`,
+    condition: isInTodayScope({
+      overdueStart: sql.placeholder('overdueStart'),
+      start: sql.placeholder('start'),
+      end: sql.placeholder('end'),
+    }),
     sortTime: sql`case when ${trips.status} = 'in_progress' then 'epoch' else ${trips.scheduledAt} end`,
     getSortTime: (row) => (row.status === 'in_progress' ? new Date(0) : row.scheduledAt),
     isDescending: false,
@@ -123,8 +133,6 @@ const getPageStatements = memoize((database: Database) => ({
   completed: preparePageStatement(database, 'completed'),
 }));
 
-const sortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
-
 export async function listTrips(
   { config, database }: Dependencies,
   driverId: string,
@@ -132,7 +140,7 @@ export async function listTrips(
 ): Promise<Page<Trip>> {
   const { getSortTime, isDescending } = SCOPES[scope];
   const firstPageKey = [isDescending ? 'infinity' : '-infinity', NIL_ID];
-  const [cursorTime, cursorId] = cursor ? parseCursor(sortKeySchema, cursor) : firstPageKey;
+  const [cursorTime, cursorId] = cursor ? parseCursor(timeSortKeySchema, cursor) : firstPageKey;
   const rows = await getPageStatements(database)[scope].execute({
     ...getTodayWindow(Date.now(), config.salon.timeZone),
     driverId,

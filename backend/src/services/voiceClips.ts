@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { type VoiceClipRow, voiceClips } from '../models';
 import { requireChannelAccess } from './channel';
 import { getOwnMedia } from './media';
+import { toSinglePage } from './pagination';
 import { createIdConflictError, ServiceError } from './serviceError';
 import type { Account } from './tokens';
 
@@ -33,7 +34,7 @@ const getHistoryStatement = memoize((database: Database) =>
 export async function listVoiceClips(dependencies: Dependencies, account: Account): Promise<Page<VoiceClip>> {
   await requireChannelAccess(dependencies, account);
   const rows = await getHistoryStatement(dependencies.database).execute();
-  return { items: rows.map(toVoiceClip), nextCursor: null };
+  return toSinglePage(rows.map(toVoiceClip));
 }
 
 /** Resolves to undefined when a concurrent request has stored the same `id`. */

@@ -79,19 +79,6 @@ describe('createWorkerRunner with a child process', () => {
     await waitForExit(processId);
   });
 
-  it('excludes the time in the queue from the timeout', async () => {
-    const runner = createRunner();
-    useFakeTimeouts();
-
-    const results = Promise.allSettled([
-      runner.runTask('blockEventLoop', undefined),
-      runner.runTask('echoInput', 'next'),
-    ]);
-    await vi.advanceTimersByTimeAsync(TASK_TIMEOUT_MS);
-
-    expect(await results).toMatchObject([{ status: 'rejected' }, { value: 'next' }]);
-  });
-
   it('rejects a task above maxPendingTaskCount', async () => {
     const runner = createRunner({ maxPendingTaskCount: 2 });
 
@@ -165,18 +152,23 @@ describe('createWorkerRunner with a worker thread', () => {
     await expect(crashedResult).rejects.toThrow('out of memory');
     expect(await nextResult).toBe('next');
   });
-
-  it('rejects the task that exceeds the timeout and runs the next one', async () => {
-    const runner = createRunner({ runtime: 'worker_threads' });
-    await runner.getProcessId();
-    useFakeTimeouts();
-
-    const results = Promise.allSettled([
-      runner.runTask('blockEventLoop', undefined),
-      runner.runTask('echoInput', 'next'),
-    ]);
-    await vi.advanceTimersByTimeAsync(TASK_TIMEOUT_MS);
-
-    expect(await results).toMatchObject([{ status: 'rejected' }, { value: 'next' }]);
-  });
 });
+
+describe.each(['child_process', 'worker_threads'] as const)(
+  'createWorkerRunner with runtime %s',
+  (runtime) => {
+    it('runs a task that was queued behind one that times out', async () => {
+      const runner = createRunner({ runtime });
+      await runner.getProcessId();
+      useFakeTimeouts();
+
+      const results = Promise.allSettled([
+        runner.runTask('blockEventLoop', undefined),
+        runner.runTask('echoInput', 'next'),
+      ]);
+      await vi.advanceTimersByTimeAsync(TASK_TIMEOUT_MS);
+
+      expect(await results).toMatchObject([{ status: 'rejected' }, { value: 'next' }]);
+    });
+  },
+);

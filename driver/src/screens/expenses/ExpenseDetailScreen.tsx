@@ -65,10 +65,6 @@ function ExpenseDetail({ expense }: { expense: Expense }): ReactElement {
   const chip = EXPENSE_STATUS_CHIPS[expense.status];
   useMarkExpenseRead(expense);
 
-  function formatTimestamp(timestamp: string): string {
-    return `${formatDate(getLocalDate(timestamp, timeZone))}, ${formatTime(timestamp, timeZone)}`;
-  }
-
   return (
     <>
       <HeroCard>
@@ -90,9 +86,9 @@ function ExpenseDetail({ expense }: { expense: Expense }): ReactElement {
       ) : null}
       <ListCard>
         <DetailRow label="Bill date" value={formatDate(expense.billDate)} />
-        <DetailRow label="Sent" value={formatTimestamp(expense.createdAt)} />
+        <DetailRow label="Sent" value={formatDateTime(expense.createdAt, timeZone)} />
         {expense.reviewedAt ? (
-          <DetailRow label="Decided" value={formatTimestamp(expense.reviewedAt)} />
+          <DetailRow label="Decided" value={formatDateTime(expense.reviewedAt, timeZone)} />
         ) : null}
         {expense.note ? <DetailRow label="Note" value={expense.note} /> : null}
       </ListCard>

@@ -1,0 +1,27 @@
+import { statsQuerySchema } from '@amberlane/contracts';
+import { Router } from 'express';
+import type { Dependencies } from '../../dependencies';
+import { exportExpenses, exportHours, listDriverReports } from '../../services/admin/reports';
+import { toSinglePage } from '../../services/pagination';
+import { parseInput } from '../../services/serviceError';
+
+const CSV_EXPORTS = { hours: exportHours, bills: exportExpenses };
+
+export function createReportRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/', async (request, response) => {
+    const { month } = parseInput(statsQuerySchema, request.query);
+    response.json(toSinglePage(await listDriverReports(dependencies, month)));
+  });
+
+  for (const [name, exportCsv] of Object.entries(CSV_EXPORTS)) {
+    router.get(`/${name}.csv`, async (request, response) => {
+      const { month } = parseInput(statsQuerySchema, request.query);
+      const csv = await exportCsv(dependencies, month);
+      response.attachment(`amberlane-${name}-${month}.csv`).send(csv);
+    });
+  }
+
+  return router;
+}

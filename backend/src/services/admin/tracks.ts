@@ -1,0 +1,38 @@
+import { getDistanceM, type LocationPoint } from '@amberlane/contracts';
+import { and, desc, eq, lte } from 'drizzle-orm';
+import type { Dependencies } from '../../dependencies';
+import { locationPoints } from '../../models';
+
+const MAX_ACCURACY_M = 100;
+const MAX_SPEED_METRES_PER_SECOND = 60;
+/** More than a 12-hour duty records. It bounds the response for a session that was left open for days. */
+const MAX_TRACK_POINT_COUNT = 5000;
+
+function isReachable(from: LocationPoint, to: LocationPoint): boolean {
+  const elapsedSeconds = (Date.parse(to.recordedAt) - Date.parse(from.recordedAt)) / 1000;
+  return getDistanceM(from, to) <= MAX_SPEED_METRES_PER_SECOND * elapsedSeconds;
+}
+
+function removeJumps(points: LocationPoint[]): LocationPoint[] {
+  const track: LocationPoint[] = [];
+  for (const [index, point] of points.entries()) {
+    const previousPoint = track.at(-1);
+    // The first point is checked against its successor, or a bad first fix would hide the whole track.
+    const isPlausible = previousPoint
+      ? isReachable(previousPoint, point)
+      : isReachable(point, points[index + 1] ?? point);
+    if (isPlausible) track.push(point);
+  }
+  return track;
+}
+
+export async function getTrack({ database }: Dependencies, sessionId: string): Promise<LocationPoint[]> {
+  const { lat, lon, accuracyM, recordedAt } = locationPoints;
+  const rows = await database
+    .select({ lat, lon, accuracyM, recordedAt })
+    .from(locationPoints)
+    .where(and(eq(locationPoints.sessionId, sessionId), lte(accuracyM, MAX_ACCURACY_M)))
+    .orderBy(desc(recordedAt))
+    .limit(MAX_TRACK_POINT_COUNT);
+  return removeJumps(rows.toReversed().map((row) => ({ ...row, recordedAt: row.recordedAt.toISOString() })));
+}

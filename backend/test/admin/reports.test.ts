@@ -1,0 +1,41 @@
+import { afterAll, expect, it } from 'vitest';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+const { client: office } = await server.createSignedInDispatcher();
+afterAll(server.close);
+
+function createDriverWithSession() {
+  return server.createOnDutyDriver({
+    startedAt: new Date('2026-06-10T08:00+04:00'),
+    endedAt: new Date('2026-06-10T15:30+04:00'),
+    startOdometerKm: 1005,
+    endOdometerKm: 1085,
+  });
+}
+
+it("reports the same figures as the driver's phone", async () => {
+  const { client, driver } = await createDriverWithSession();
+
+  const { body } = await office.get('/admin/api/reports?month=2026-06');
+
+  const { body: phoneStats } = await client.get('/stats?month=2026-06');
+  expect(body.items.find(({ driverId }) => driverId === driver.id)).toMatchObject(phoneStats);
+});
+
+it('exports the hours of a driver who has since been disabled', async () => {
+  const { driver } = await createDriverWithSession();
+  await server.updateDriver(driver.id, { active: false });
+
+  const { content } = await office.get('/admin/api/reports/hours.csv?month=2026-06');
+
+  expect(content.toString()).toContain(`"2026-06","${driver.staffId}","${driver.fullName}",1,7.5,0,80\n`);
+});
+
+it.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)'])('exports the note %s as text', async (note) => {
+  await server.createExpense({ driverId: (await server.createDriver()).id, billDate: '2026-06-10', note });
+
+  const { content } = await office.get('/admin/api/reports/bills.csv?month=2026-06');
+
+  expect(content.toString()).toContain(`,"'${note}",`);
+});
