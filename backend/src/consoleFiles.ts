@@ -19,6 +19,7 @@ export function createConsoleRouter(config: Config): Router {
       directives: {
         // Photos and clips need the Authorization header, so the console downloads them as blobs.
         imgSrc: ["'self'", 'blob:', 'data:', ...getTileSources(config)],
+        connectSrc: ["'self'", 'blob:'],
         mediaSrc: ["'self'", 'blob:'],
         // It would break the console when it is opened over plain HTTP, before a proxy is set up.
         upgradeInsecureRequests: null,

@@ -13,15 +13,16 @@ function isReachable(from: LocationPoint, to: LocationPoint): boolean {
   return getDistanceM(from, to) <= MAX_SPEED_METRES_PER_SECOND * elapsedSeconds;
 }
 
+/** A bad first point would make every later one look like a jump, so one of the next two must confirm it. */
+function isConfirmed(point: LocationPoint, index: number, points: LocationPoint[]): boolean {
+  const nextPoints = points.slice(index + 1, index + 3);
+  return nextPoints.length === 0 || nextPoints.some((nextPoint) => isReachable(point, nextPoint));
+}
+
 function removeJumps(points: LocationPoint[]): LocationPoint[] {
   const track: LocationPoint[] = [];
-  for (const [index, point] of points.entries()) {
-    const previousPoint = track.at(-1);
-    // The first point is checked against its successor, or a bad first fix would hide the whole track.
-    const isPlausible = previousPoint
-      ? isReachable(previousPoint, point)
-      : isReachable(point, points[index + 1] ?? point);
-    if (isPlausible) track.push(point);
+  for (const point of points.slice(points.findIndex(isConfirmed))) {
+    if (isReachable(track.at(-1) ?? point, point)) track.push(point);
   }
   return track;
 }
