@@ -44,7 +44,7 @@ export interface ApiClient {
     schema: z.ZodType<Body>,
     options?: Pick<AxiosRequestConfig, 'params' | 'signal'>,
   ): Promise<Body>;
-  post<Body>(path: string, schema: z.ZodType<Body>, data?: unknown): Promise<Body>;
+  post<Body>(path: string, schema: z.ZodType<Body>, data?: unknown, timeoutMs?: number): Promise<Body>;
   patch<Body>(path: string, schema: z.ZodType<Body>, data: unknown): Promise<Body>;
   delete(path: string): Promise<unknown>;
   upload<Body>(
@@ -115,7 +115,7 @@ export function createApiClient(
 
   return {
     get: (url, schema, options) => requestBody({ method: 'GET', url, ...options }, schema),
-    post: (url, schema, data = {}) => requestBody({ method: 'POST', url, data }, schema),
+    post: (url, schema, data = {}, timeout) => requestBody({ method: 'POST', url, data, timeout }, schema),
     patch: (url, schema, data) => requestBody({ method: 'PATCH', url, data }, schema),
     delete: (url) => requestBody({ method: 'DELETE', url }, z.unknown()),
     async upload(url, schema, file, { fields = {}, onProgress, signal } = {}) {

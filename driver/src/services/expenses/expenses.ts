@@ -10,6 +10,9 @@ import type { DraftValues } from './draftValues';
 import { createExpenseCache, type ExpenseCache } from './expenseCache';
 import { createPhotoUploader, type PhotoUploader } from './photoUploader';
 
+// The server may read a rotated photo for 30 s. Submit never waits for this request.
+const SUGGESTION_TIMEOUT_MS = 35_000;
+
 export interface ExpenseService extends ServiceLifecycle {
   cache: ExpenseCache;
   drafts: DraftStore;
@@ -106,7 +109,7 @@ export function createExpenseService(context: AccountContext): ExpenseService {
     },
     async fetchSuggestion(draftId) {
       const photoUrl = await photoUploader.uploadPhoto(draftId);
-      return api.post('/expenses/suggestion', expenseSuggestionSchema, { photoUrl });
+      return api.post('/expenses/suggestion', expenseSuggestionSchema, { photoUrl }, SUGGESTION_TIMEOUT_MS);
     },
     async submitDraft(draftId, values) {
       await drafts.updateDraft(draftId, () => ({ values, stage: 'submitted' }));
