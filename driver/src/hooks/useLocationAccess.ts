@@ -49,7 +49,7 @@ const LOCATION_PROBLEMS: Record<LocationAccess | 'background_refused', LocationP
   foreground_only: {
     icon: 'phone-portrait',
     title: 'Allow location all the time',
-    message: 'Sharing must go on with the screen locked or in Maps. Choose "Always" or "Allow all the time".',
+    message: 'Sharing must work with the screen locked. Choose "Always" or "Allow all the time".',
     actionLabel: 'Allow always',
     fix: 'request_background',
   },

@@ -64,7 +64,7 @@ function getLookupAdvice(error: Error): string {
     case 'vehicle_in_use':
       return 'They need to end duty first. The office can do it for them.';
     default:
-      return "Look for the salon's sticker and scan that one.";
+      return "Look for the salon's own sticker.";
   }
 }
 
