@@ -15,7 +15,6 @@ export interface Resource<Data> {
 
 export interface PagedResource<Item> extends Resource<Item[]> {
   hasNextPage: boolean;
-  isFetchingNextPage: boolean;
   /** Does nothing while a request is in flight or after the last page. */
   fetchNextPage(): void;
 }
@@ -29,11 +28,10 @@ export function toPagedResource<Item>(
   query: UseInfiniteQueryResult<unknown>,
   items: Item[],
 ): PagedResource<Item> {
-  const { hasNextPage, isFetching, isFetchingNextPage } = query;
+  const { hasNextPage, isFetching } = query;
   return {
     ...toResource(query, query.data === undefined ? undefined : items),
     hasNextPage,
-    isFetchingNextPage,
     fetchNextPage() {
       if (hasNextPage && !isFetching) void query.fetchNextPage();
     },

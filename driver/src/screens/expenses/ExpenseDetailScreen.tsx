@@ -1,10 +1,4 @@
-import {
-  type Expense,
-  EXPENSE_TYPE_LABELS,
-  formatDate,
-  formatTime,
-  getLocalDate,
-} from '@amberlane/contracts';
+import { type Expense, EXPENSE_TYPE_LABELS, formatDate, formatDateTime } from '@amberlane/contracts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
