@@ -1,0 +1,61 @@
+import type { DriverReport } from '@amberlane/contracts/admin';
+import { type ReactElement, useState } from 'react';
+import { Bar, BarChart, LabelList, XAxis, YAxis } from 'recharts';
+import { Card } from '../../components/Card';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { formatMetric, type Metric, METRIC_LABELS } from './metrics';
+
+const ROW_HEIGHT = 44;
+
+export function ReportChart({ reports }: { reports: DriverReport[] }): ReactElement {
+  const [metric, setMetric] = useState<Metric>('hours');
+  const sortedReports = reports.toSorted((first, second) => second[metric] - first[metric]);
+
+  return (
+    <Card
+      title={`${METRIC_LABELS[metric]} by driver`}
+      actions={
+        <SegmentedControl label="Figure" labelsByValue={METRIC_LABELS} value={metric} onChange={setMetric} />
+      }
+    >
+      {/* The table below the chart gives the same figures to screen readers. */}
+      <div aria-hidden className="pointer-events-none text-caption font-bold [&_text]:fill-text">
+        <BarChart
+          responsive
+          width="100%"
+          height={reports.length * ROW_HEIGHT}
+          layout="vertical"
+          data={sortedReports}
+          margin={{ right: 56 }}
+          accessibilityLayer={false}
+        >
+          <XAxis type="number" domain={[0, 'dataMax']} hide />
+          <YAxis
+            type="category"
+            dataKey="fullName"
+            width={130}
+            interval={0}
+            axisLine={false}
+            tickLine={false}
+            tick={{ maxLines: 2 }}
+          />
+          <Bar
+            dataKey={metric}
+            barSize={26}
+            radius={9}
+            minPointSize={3}
+            className="fill-primary"
+            isAnimationActive={false}
+          >
+            <LabelList
+              dataKey={metric}
+              position="right"
+              offset={10}
+              formatter={(value) => formatMetric(Number(value))}
+            />
+          </Bar>
+        </BarChart>
+      </div>
+    </Card>
+  );
+}

@@ -1,0 +1,9 @@
+import { formatNumber } from '@amberlane/contracts';
+
+export const METRIC_LABELS = { dutyDays: 'Duty days', trips: 'Trips', km: 'Kilometres', hours: 'Hours' };
+export type Metric = keyof typeof METRIC_LABELS;
+export const METRICS = Object.keys(METRIC_LABELS) as Metric[];
+
+export function formatMetric(value: number): string {
+  return formatNumber(Number(value.toFixed(1)));
+}
