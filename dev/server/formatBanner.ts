@@ -1,4 +1,4 @@
-import { DRIVER_LOGINS, TEST_PASSWORD } from '../shared/testLogins';
+import { DISPATCHER_LOGIN, DRIVER_LOGINS, TEST_PASSWORD } from '../shared/testLogins';
 import { SEED_CODES } from './seed/buildTrip';
 
 const SEED_LINES = [
@@ -6,6 +6,7 @@ const SEED_LINES = [
   ...Object.values(DRIVER_LOGINS).map(
     ({ staffId, fullName, description }) => `  ${staffId}  ${fullName.padEnd(14)}${description}`,
   ),
+  `  ${DISPATCHER_LOGIN.username}   ${DISPATCHER_LOGIN.fullName.padEnd(14)}Dispatcher, for the office console`,
   '',
   `Handover codes of every sample trip: start ${SEED_CODES.startCode}, finish ${SEED_CODES.finishCode}`,
 ];

@@ -3,6 +3,7 @@ import { createDevConfig } from './devConfig';
 import { formatBanner } from './formatBanner';
 import { findFreePort } from './network';
 import { runSupervised } from './runSupervised';
+import { startConsole } from './startConsole';
 import { startDevBackend } from './startDevBackend';
 import { FIRST_METRO_PORT, startMetro } from './startMetro';
 
@@ -31,6 +32,7 @@ await runSupervised(async (supervisor) => {
     `http://127.0.0.1:${metroPort}`,
   ]);
   supervisor.addCleanup(backend.stop);
+  const consoleUrl = await startConsole(supervisor, backend.url);
 
   console.log('Bundling the preview. The first run takes about a minute.');
   startMetro(supervisor, {
@@ -40,5 +42,5 @@ await runSupervised(async (supervisor) => {
     isInteractive: false,
   });
   await waitForBundle(previewUrl);
-  console.log(formatBanner({ Preview: previewUrl, API: backend.url }, backend.isSeeded));
+  console.log(formatBanner({ Preview: previewUrl, Office: consoleUrl, API: backend.url }, backend.isSeeded));
 });

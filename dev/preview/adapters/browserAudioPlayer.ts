@@ -1,5 +1,5 @@
+import { playAudio } from '@amberlane/admin/src/services/playAudio';
 import type { AudioPlayer } from '@amberlane/driver/src/adapters/audioPlayer';
-import type { MediaSource } from '@amberlane/driver/src/adapters/types';
 
 export interface PlayedClip {
   uri: string;
@@ -8,12 +8,7 @@ export interface PlayedClip {
   isFinished: boolean;
 }
 
-async function downloadAudio({ uri, headers }: MediaSource, signal: AbortSignal): Promise<Blob> {
-  const response = await fetch(uri, { headers, signal });
-  if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
-  return response.blob();
-}
-
+/** Plays clips as the office console does, and records them for end-to-end tests. */
 export function createBrowserAudioPlayer(): AudioPlayer & { getPlayedClips(): PlayedClip[] } {
   const playedClips: PlayedClip[] = [];
 
@@ -21,36 +16,19 @@ export function createBrowserAudioPlayer(): AudioPlayer & { getPlayedClips(): Pl
     getPlayedClips: () => playedClips,
     play(source, listener) {
       const audio = new Audio();
-      const releaseController = new AbortController();
-      const { signal } = releaseController;
-
-      function reportError(error: Error): void {
-        if (!signal.aborted) listener.onError(error);
-      }
-
-      async function startPlayback(): Promise<void> {
-        audio.src = URL.createObjectURL(await downloadAudio(source, signal));
-        await audio.play();
-
-        const playedClip = { uri: source.uri, durationMs: audio.duration * 1000, isFinished: false };
-        playedClips.push(playedClip);
-        function reportFinish(): void {
-          playedClip.isFinished = true;
-          listener.onFinish();
-        }
-        audio.addEventListener('timeupdate', () => listener.onProgress(audio.currentTime * 1000), { signal });
-        audio.addEventListener('ended', reportFinish, { signal });
-        audio.addEventListener('error', () => reportError(new Error(audio.error?.message)));
-      }
-
-      startPlayback().catch(reportError);
-      return {
-        release() {
-          releaseController.abort();
-          audio.pause();
-          URL.revokeObjectURL(audio.src);
+      const playedClip = { uri: source.uri, durationMs: 0, isFinished: false };
+      audio.addEventListener(
+        'playing',
+        () => {
+          playedClip.durationMs = audio.duration * 1000;
+          playedClips.push(playedClip);
         },
-      };
+        { once: true },
+      );
+      audio.addEventListener('ended', () => {
+        playedClip.isFinished = true;
+      });
+      return playAudio(audio, source, listener);
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Adapters } from '@amberlane/driver/src/adapters';
 import { createFakeAppLifecycle } from '@amberlane/driver/test/support/fakes/createFakeAppLifecycle';
+import { createFakeBackgroundScheduler } from '@amberlane/driver/test/support/fakes/createFakeBackgroundScheduler';
 import { createFakeHaptics } from '@amberlane/driver/test/support/fakes/createFakeHaptics';
 import { createFakeLinks } from '@amberlane/driver/test/support/fakes/createFakeLinks';
 import { createFakeLocationProvider } from '@amberlane/driver/test/support/fakes/createFakeLocationProvider';
@@ -20,6 +21,7 @@ export const previewAdapters = {
   appLifecycle: createFakeAppLifecycle(),
   audioPlayer: createBrowserAudioPlayer(),
   audioRecorder: { ...createFakePermission(), startRecording: startBrowserRecording },
+  backgroundScheduler: createFakeBackgroundScheduler(),
   camera: { ...createFakePermission(), QrScanner: SimulatedQrScanner, PhotoCamera: SimulatedPhotoCamera },
   createUuid: () => crypto.randomUUID(),
   DatePicker: BrowserDatePicker,

@@ -1,8 +1,11 @@
-import type { Recording } from '@amberlane/driver/src/adapters/audioRecorder';
-import { encodeWav } from '@amberlane/contracts';
+import {
+  type AudioCapture,
+  CAPTURE_SAMPLE_RATE_HZ,
+  captureAudio,
+  createWavRecording,
+} from '@amberlane/admin/src/services/captureAudio';
+import type { AudioRecorder } from '@amberlane/driver/src/adapters/audioRecorder';
 import { synthesizeChime } from '../../shared/synthesizeChime';
-import { type AudioCapture, CAPTURE_SAMPLE_RATE_HZ, captureAudio } from '../audio/captureAudio';
-import { createTemporaryFile } from './browserFileStore';
 
 /** Keeps Talk usable on a computer that has no microphone or blocks it. */
 function captureChime(maxDurationMs: number): AudioCapture {
@@ -14,18 +17,7 @@ function captureChime(maxDurationMs: number): AudioCapture {
   };
 }
 
-export async function startBrowserRecording(maxDurationMs: number): Promise<Recording> {
+export const startBrowserRecording: AudioRecorder['startRecording'] = async (maxDurationMs) => {
   const stream = await navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null);
-  const capture = stream ? captureAudio(stream, maxDurationMs) : captureChime(maxDurationMs);
-
-  return {
-    getInputLevel: capture.getLevel,
-    async stop() {
-      const samples = await capture.stop().catch(() => null);
-      if (!samples) return null;
-      const wavBlob = new Blob([encodeWav(samples, CAPTURE_SAMPLE_RATE_HZ)], { type: 'audio/wav' });
-      const durationMs = Math.round((samples.length / CAPTURE_SAMPLE_RATE_HZ) * 1000);
-      return { file: createTemporaryFile(wavBlob), durationMs };
-    },
-  };
-}
+  return createWavRecording(stream ? captureAudio(stream, maxDurationMs) : captureChime(maxDurationMs));
+};

@@ -77,6 +77,16 @@
     0 30px 80px #000a;
 }
 
+/* Without a GPU, Chromium clips the iframe's corners imperfectly, so the bezel is repeated above it. */
+.phone-frame::after {
+  content: '';
+  position: absolute;
+  inset: -10px;
+  border: inherit;
+  border-radius: inherit;
+  pointer-events: none;
+}
+
 .phone-frame iframe {
   width: 100%;
   height: 100%;
