@@ -22,6 +22,8 @@ export function createDatabase(databaseUrl: string, logger?: Logger): Database {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     lock_timeout: LOCK_TIMEOUT_MS,
+    // Date cannot parse the offsets with seconds that other time zones have in early years.
+    options: '-c TimeZone=UTC',
   });
   // An 'error' event without a listener ends the process. The pool emits one for an idle client only,
   // so each client needs its own listener for the time that a transaction holds it.

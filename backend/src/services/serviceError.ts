@@ -23,16 +23,21 @@ export class ServiceError extends Error {
 }
 
 /** Constraints that valid input can violate, and that only the database can check without a race. */
-const CONSTRAINT_CONFLICTS: Partial<Record<string, ErrorDetails>> = {
+const CONSTRAINT_CONFLICTS: Partial<Record<string, Partial<Rejection>>> = {
   drivers_phone_unique: { field: 'phone', message: 'Another driver has this phone number.' },
   drivers_staff_id_unique: { field: 'staffId', message: 'Another driver has this staff ID.' },
   enrolment_photos_at_most_three: {
     field: 'file',
     message: 'A driver can have three photos. Remove one first.',
   },
+  // A direct write by the office does not take the driver's row lock.
+  trips_in_progress_unique: { code: 'trip_in_progress' },
+  duty_sessions_open_driver_unique: { code: 'already_on_duty' },
+  duty_sessions_open_vehicle_unique: { code: 'vehicle_in_use', field: 'qrCode' },
+  break_periods_open_unique: { code: 'on_break' },
 };
 
-function findConstraintConflict(error: unknown): ErrorDetails | undefined {
+function findConstraintConflict(error: unknown): Partial<Rejection> | undefined {
   const cause = error instanceof Error ? error.cause : undefined;
   return cause instanceof DatabaseError && cause.constraint
     ? CONSTRAINT_CONFLICTS[cause.constraint]
@@ -43,7 +48,7 @@ function findConstraintConflict(error: unknown): ErrorDetails | undefined {
 export function toServiceError(error: unknown, logger: Logger): ServiceError {
   if (error instanceof ServiceError) return error;
   const conflict = findConstraintConflict(error);
-  if (conflict) return new ServiceError('conflict', conflict);
+  if (conflict) return new ServiceError(conflict.code ?? 'conflict', conflict);
   logger.error({ error }, 'Unexpected error');
   return new ServiceError(isTransientDatabaseError(error) ? 'service_unavailable' : 'internal_error');
 }

@@ -15,7 +15,7 @@ import {
   LATE_PICKUP_DELAY_MS,
   LONG_DUTY_DURATION_MS,
 } from '@amberlane/contracts/admin';
-import { and, between, desc, eq, gt, gte, inArray, isNull, lt, lte, notExists } from 'drizzle-orm';
+import { and, between, desc, eq, gt, gte, inArray, isNull, lt, lte, notExists, sql } from 'drizzle-orm';
 import type { Database } from '../../config/database';
 import {
   documents,
@@ -89,7 +89,12 @@ async function listFailedFaceChecks(database: Database): Promise<Alert[]> {
   }));
 }
 
-/** Lists the latest conflicting code entry of each trip, until the office settles or completes that trip. */
+const ACCEPTED_FINISH_ATTEMPTS = sql`(
+  select from trip_code_attempts as finish
+  where (finish.trip_id, finish.driver_id) = (${tripCodeAttempts.tripId}, ${tripCodeAttempts.driverId})
+    and finish.action = 'finish' and finish.outcome = 'accepted')`;
+
+/** Lists each trip's latest conflicting code entry, unless the office has settled it or the driver finished. */
 async function listOfflineConflicts(database: Database): Promise<Alert[]> {
   const laterResolutions = database
     .select({ id: overrides.id })
@@ -110,6 +115,7 @@ async function listOfflineConflicts(database: Database): Promise<Alert[]> {
         inArray(tripCodeAttempts.outcome, CONFLICT_OUTCOMES),
         gt(tripCodeAttempts.receivedAt, getPastTime(CONFLICT_MAX_AGE_MS)),
         notExists(laterResolutions),
+        notExists(ACCEPTED_FINISH_ATTEMPTS),
       ),
     )
     .orderBy(tripCodeAttempts.tripId, desc(tripCodeAttempts.receivedAt));

@@ -62,13 +62,10 @@ function toDriverColumns(
   const { fullName, role, employmentStart } = details;
   const phoneNumber = parsePhoneNumber(details.phone, config.salon.country);
   if (!phoneNumber?.isValid()) throw createFieldError('phone', 'Enter a complete phone number');
-  return {
-    fullName,
-    role,
-    employmentStart,
-    phone: phoneNumber.formatInternational(),
-    staffId: cleanIdentifier(details.staffId),
-  };
+  if (phoneNumber.ext) throw createFieldError('phone', 'Enter the number without an extension');
+  const staffId = cleanIdentifier(details.staffId);
+  if (!staffId) throw createFieldError('staffId', 'Enter the staff ID');
+  return { fullName, role, employmentStart, phone: phoneNumber.formatInternational(), staffId };
 }
 
 async function assignVehicles(transaction: Queryable, driverId: string, vehicleIds: string[]): Promise<void> {

@@ -8,7 +8,7 @@ import type {
   VehicleSession,
 } from '@amberlane/contracts/admin';
 import { and, desc, eq, getTableColumns, isNull, ne, sql } from 'drizzle-orm';
-import { type Database, getFirstRow } from '../../config/database';
+import { getFirstRow, type Queryable, runTransaction } from '../../config/database';
 import type { Dependencies } from '../../dependencies';
 import { drivers, dutySessions, vehicles } from '../../models';
 import { createConflictError, requireFound } from '../serviceError';
@@ -23,42 +23,41 @@ export function listVehicles({ database }: Dependencies): Promise<AdminVehicle[]
     .orderBy(vehicles.plate);
 }
 
-async function requireUnusedPlate(database: Database, plate: string, vehicleId?: string): Promise<void> {
+async function requireUnusedPlate(transaction: Queryable, plate: string, vehicleId?: string): Promise<void> {
+  // Serializes plate checks until the commit, so that simultaneous requests see each other's rows.
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('amberlane_vehicle_plates'))`);
   const hasSamePlate = sql`upper(translate(${vehicles.plate}, ' -', '')) = upper(translate(${plate}, ' -', ''))`;
-  const vehicleCount = await database.$count(
+  const vehicleCount = await transaction.$count(
     vehicles,
     and(hasSamePlate, vehicleId ? ne(vehicles.id, vehicleId) : undefined),
   );
   if (vehicleCount > 0) throw createConflictError('Another vehicle has this plate.', 'plate');
 }
 
-export async function createVehicle(
-  { database }: Dependencies,
-  request: CreateVehicleRequest,
-): Promise<Vehicle> {
-  await requireUnusedPlate(database, request.plate);
+export function createVehicle({ database }: Dependencies, request: CreateVehicleRequest): Promise<Vehicle> {
   // Upper case lets the sticker use QR's alphanumeric mode, whose larger modules scan better in poor light.
   const qrCode = `AMBERLANE-${randomBytes(8).toString('hex').toUpperCase()}`;
-  return getFirstRow(
-    await database
-      .insert(vehicles)
-      .values({ ...request, qrCode })
-      .returning(),
-  );
+  const values = { ...request, qrCode };
+  return runTransaction(database, async (transaction) => {
+    await requireUnusedPlate(transaction, request.plate);
+    return getFirstRow(await transaction.insert(vehicles).values(values).returning());
+  });
 }
 
-export async function updateVehicle(
+export function updateVehicle(
   { database }: Dependencies,
   vehicleId: string,
   details: VehicleDetails,
 ): Promise<Vehicle> {
-  await requireUnusedPlate(database, details.plate, vehicleId);
-  const [vehicle] = await database
-    .update(vehicles)
-    .set(details)
-    .where(eq(vehicles.id, vehicleId))
-    .returning();
-  return requireFound(vehicle);
+  return runTransaction(database, async (transaction) => {
+    await requireUnusedPlate(transaction, details.plate, vehicleId);
+    const [vehicle] = await transaction
+      .update(vehicles)
+      .set(details)
+      .where(eq(vehicles.id, vehicleId))
+      .returning();
+    return requireFound(vehicle);
+  });
 }
 
 export function correctVehicleOdometer(
