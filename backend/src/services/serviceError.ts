@@ -22,8 +22,10 @@ export class ServiceError extends Error {
   }
 }
 
+type ConstraintConflict = ErrorDetails & { code?: ErrorCode };
+
 /** Constraints that valid input can violate, and that only the database can check without a race. */
-const CONSTRAINT_CONFLICTS: Partial<Record<string, Partial<Rejection>>> = {
+const CONSTRAINT_CONFLICTS: Partial<Record<string, ConstraintConflict>> = {
   drivers_phone_unique: { field: 'phone', message: 'Another driver has this phone number.' },
   drivers_staff_id_unique: { field: 'staffId', message: 'Another driver has this staff ID.' },
   enrolment_photos_at_most_three: {
@@ -37,7 +39,7 @@ const CONSTRAINT_CONFLICTS: Partial<Record<string, Partial<Rejection>>> = {
   break_periods_open_unique: { code: 'on_break' },
 };
 
-function findConstraintConflict(error: unknown): Partial<Rejection> | undefined {
+function findConstraintConflict(error: unknown): ConstraintConflict | undefined {
   const cause = error instanceof Error ? error.cause : undefined;
   return cause instanceof DatabaseError && cause.constraint
     ? CONSTRAINT_CONFLICTS[cause.constraint]
