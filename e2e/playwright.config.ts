@@ -8,7 +8,7 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'screenshots', timeout: 180_000, use: { deviceScaleFactor: 2 } },
   ],
   tsconfig: './tsconfig.json',
-  globalSetup: './support/exportPreview.ts',
+  globalSetup: ['./support/exportPreview.ts', './support/consoleBuild.ts'],
   outputDir: path.join(RUN_DIRECTORY, 'artifacts'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

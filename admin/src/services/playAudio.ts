@@ -32,8 +32,10 @@ export function playAudio(
   return {
     release() {
       releaseController.abort();
-      audio.pause();
       URL.revokeObjectURL(audio.src);
+      // Stops playback, and also a load that has not read the URL yet.
+      audio.removeAttribute('src');
+      audio.load();
     },
   };
 }
