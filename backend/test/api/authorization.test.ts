@@ -1,64 +1,91 @@
 import { randomUUID } from 'node:crypto';
+import type { AccountRole } from '@amberlane/contracts';
 import jwt from 'jsonwebtoken';
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 import { createApiClient } from '../support/apiClient';
+import { listDriverRows } from '../support/driverRows';
+import { callRoute, type Route } from '../support/routes/route';
+import { prepareCall, ROUTES } from '../support/routes/routeTable';
 import { startTestServer } from '../support/testServer';
 import { getDaysAgo } from '../support/times';
 
 const server = await startTestServer();
 afterAll(server.close);
 
-const SHARED_ROUTES = ['POST /media', 'GET /media/:id', 'GET /clips'];
-const DRIVER_ROUTES = [
-  'POST /auth/logout',
-  'GET /profile',
-  'GET /stats',
-  'GET /vehicles/lookup',
-  'GET /duty/current',
-  'POST /duty/start',
-  'POST /duty/break',
-  'POST /duty/end',
-  'POST /duty/face',
-  'GET /duty/face/latest',
-  'GET /duty/face/:id',
-  'POST /location/batch',
-  'GET /trips',
-  'GET /trips/:id',
-  'POST /trips/:id/start',
-  'POST /trips/:id/finish',
-  'GET /expenses',
-  'POST /expenses',
-  'GET /expenses/summary',
-  'POST /expenses/suggestion',
-  'GET /expenses/:id',
-  'PATCH /expenses/:id',
-  'DELETE /expenses/:id',
-  'POST /expenses/:id/read',
-];
-
-function callRoute(route: string, token?: string) {
-  const [method = '', path = ''] = route.split(' ');
-  return createApiClient(server.url, token).sendRequest(method, path.replace(':id', randomUUID()));
+function listRouteNames(isIncluded: (route: Route) => boolean) {
+  return ROUTES.filter(isIncluded).map(({ name }) => name);
 }
 
-it.each([...DRIVER_ROUTES, ...SHARED_ROUTES])('%s answers 401 without a token', async (route) => {
-  const response = await callRoute(route);
+const PROTECTED_ROUTE_NAMES = listRouteNames(({ roles }) => roles.length > 0);
+
+function listRoutesClosedTo(role: AccountRole) {
+  return listRouteNames(({ roles }) => roles.length > 0 && !roles.includes(role));
+}
+
+it.each(PROTECTED_ROUTE_NAMES)('%s answers 401 without a token', async (name) => {
+  const response = await callRoute(server.anonymousClient, name, { params: { id: randomUUID() } });
 
   expect(response).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
 });
 
-it.each(DRIVER_ROUTES)('%s answers 403 to a dispatcher', async (route) => {
-  const { token } = await server.createSignedInDispatcher();
+describe.each([
+  ['driver', await server.createOnDutyDriver()],
+  ['dispatcher', await server.createSignedInDispatcher()],
+] as const)("with a %s's token", (role, { client }) => {
+  it.each(listRoutesClosedTo(role))('%s answers 403', async (name) => {
+    const response = await callRoute(client, name, { params: { id: randomUUID() } });
 
-  const response = await callRoute(route, token);
+    expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
+  });
+});
 
-  expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
+describe("with another driver's token", () => {
+  const driverRoutes = ROUTES.filter(({ roles }) => roles.includes('driver'));
+
+  it.each(driverRoutes.filter(({ otherDriverError }) => otherDriverError))(
+    '$name answers $otherDriverError',
+    async ({ name, otherDriverError }) => {
+      const { send } = await prepareCall(server, name);
+      const { token } = await server.createOffDutyDriver();
+
+      const response = await send({ token });
+
+      expect(response.body.code).toBe(otherDriverError);
+    },
+  );
+
+  it.each(driverRoutes.filter(({ name, otherDriverError }) => name.startsWith('GET') && !otherDriverError))(
+    "$name omits the first driver's records",
+    async ({ name }) => {
+      const { token } = await server.createOffDutyDriver();
+      const { send } = await prepareCall(server, name);
+
+      const [ownResponse, otherResponse] = await Promise.all([send(), send({ token })]);
+
+      expect(otherResponse.status).toBe(200);
+      expect(otherResponse.body).not.toEqual(ownResponse.body);
+    },
+  );
+
+  it.each(driverRoutes.filter(({ name }) => !name.startsWith('GET')))(
+    "$name changes none of the first driver's rows",
+    async ({ name }) => {
+      const { driverId, send } = await prepareCall(server, name);
+      const { token } = await server.createOffDutyDriver();
+      const initialRows = await listDriverRows(server, driverId);
+
+      await send({ token });
+
+      expect(await listDriverRows(server, driverId)).toEqual(initialRows);
+    },
+  );
 });
 
 it('rejects a token that was signed with another JWT_SECRET', async () => {
   const { token } = await server.createOffDutyDriver();
+  const forgedToken = jwt.sign(jwt.decode(token) ?? '', 'another secret');
 
-  const response = await callRoute('GET /profile', jwt.sign(jwt.decode(token) ?? '', 'another secret'));
+  const response = await createApiClient(server.url, forgedToken).get('/profile');
 
   expect(response.status).toBe(401);
 });

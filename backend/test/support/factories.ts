@@ -12,6 +12,7 @@ import { getSalonToday, TEST_SALON } from './testSalon';
 
 const MIN_BCRYPT_COST = 4;
 const DEFAULT_CLIP_DURATION_MS = 1000;
+const defaultPhoto = createJpeg();
 
 /** Any columns of `Table`, of which `Key` are required. */
 export type Values<Table extends PgTable, Key extends keyof InferInsertModel<Table> = never> = Partial<
@@ -51,7 +52,7 @@ export function createFactories(database: Database, mediaDirectory: string) {
     const format = isAudio ? { contentType: 'audio/wav', durationMs } : { contentType: 'image/jpeg' };
     const media = await insertRow(models.mediaFiles, { ...format, ...values });
     const path = getMediaPath(mediaDirectory, media.id);
-    await writeFile(path, content ?? (isAudio ? createWav(durationMs) : await createJpeg()));
+    await writeFile(path, content ?? (isAudio ? createWav(durationMs) : await defaultPhoto));
     return { ...media, url: toMediaUrl(media.id), path };
   }
 
