@@ -1,5 +1,7 @@
-import { createJpeg } from '../support/mediaSamples';
+import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
+import { runConcurrently } from '../support/concurrency';
+import { createJpeg } from '../support/mediaSamples';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -43,10 +45,42 @@ describe('accounts', () => {
     expect(response.body).toMatchObject({ code: 'conflict', field });
   });
 
-  it('refuses an incomplete phone number', async () => {
-    const response = await office.post('/admin/api/drivers', createDriverRequest({ phone: '050 123' }));
+  it.each([
+    ['an incomplete phone number', 'phone', '050 123'],
+    ['a phone number with an extension', 'phone', '050 123 9876 ext 5'],
+    ['a staff ID of only invisible characters', 'staffId', '\u200e'],
+  ])('refuses %s, with which the driver could not sign in', async (_description, field, value) => {
+    const response = await office.post('/admin/api/drivers', createDriverRequest({ [field]: value }));
 
-    expect(response.body.field).toBe('phone');
+    expect(response).toMatchObject({ status: 422, body: { field } });
+  });
+
+  it('creates one driver from simultaneous equal requests', async () => {
+    const request = createDriverRequest();
+
+    const responses = await runConcurrently(3, () => office.post('/admin/api/drivers', request));
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
+  });
+
+  it('changes nothing when an assigned vehicle does not exist', async () => {
+    const { client, driver } = await server.createOffDutyDriver();
+    const { body: initialProfile } = await client.get('/profile');
+
+    await office.patch(
+      `/admin/api/drivers/${driver.id}`,
+      createDriverRequest({ assignedVehicleIds: [randomUUID()] }),
+    );
+
+    expect((await client.get('/profile')).body).toEqual(initialProfile);
+  });
+
+  it('lets an enabled driver sign in again', async () => {
+    const { driver, login } = await server.createOffDutyDriver({ active: false });
+
+    await office.post(`/admin/api/drivers/${driver.id}/enable`, REASON);
+
+    expect((await server.anonymousClient.post('/auth/login', login)).status).toBe(200);
   });
 
   it('replaces the assigned vehicles', async () => {
@@ -92,6 +126,15 @@ it("shows a renewed document in the driver's profile", async () => {
   expect((await client.get('/profile')).body.documents).toMatchObject([{ expiry: '2029-02-02' }]);
 });
 
+it("removes a deleted document from the driver's profile", async () => {
+  const { client, driver } = await server.createOffDutyDriver();
+  const document = await server.createDocument({ driverId: driver.id });
+
+  await office.delete(`/admin/api/documents/${document.id}`);
+
+  expect((await client.get('/profile')).body.documents).toEqual([]);
+});
+
 describe('enrolment photos', () => {
   async function uploadPhoto(driverId: string) {
     return office.uploadFile(`/admin/api/drivers/${driverId}/photos`, await createJpeg());
@@ -105,11 +148,22 @@ describe('enrolment photos', () => {
     expect(response.body.message).toContain('more than one face');
   });
 
+  it('compares no selfie with a deleted photo', async () => {
+    const { client, driver } = await server.createOffDutyDriver();
+    const photo = await server.createEnrolmentPhoto({ driverId: driver.id });
+
+    await office.delete(`/admin/api/enrolment-photos/${photo.id}`);
+    await client.uploadFile('/duty/face', await createJpeg());
+
+    const enrolments = server.faceVerifier.requests.at(-1)?.enrolments;
+    expect(enrolments?.flatMap(({ photoPaths }) => photoPaths)).not.toContain(photo.path);
+  });
+
   it('accepts at most three', async () => {
     server.faceVerifier.setPhotoProblem(null);
     const driver = await server.createDriver();
 
-    const responses = await Promise.all(Array.from({ length: 4 }, () => uploadPhoto(driver.id)));
+    const responses = await runConcurrently(4, () => uploadPhoto(driver.id));
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 201, 201, 409]);
   });

@@ -1,5 +1,7 @@
 import { afterAll, expect, it } from 'vitest';
+import { listPageIds } from '../support/apiClient';
 import { startTestServer } from '../support/testServer';
+import { getDaysAgo } from '../support/times';
 
 const server = await startTestServer();
 const { client: office } = await server.createSignedInDispatcher();
@@ -12,7 +14,7 @@ async function createSubmittedExpense() {
 
 async function findListedExpense(expenseId: string) {
   const { body } = await office.get('/admin/api/expenses?status=submitted');
-  return body.items.find(({ id }) => id === expenseId);
+  return body.items.find(({ id }: { id: string }) => id === expenseId);
 }
 
 function decideExpense(expenseId: string, decision = {}) {
@@ -71,4 +73,19 @@ it.each([
   await server.createExpense({ driverId: expense.driverId, status });
 
   expect((await findListedExpense(expense.id)).possibleDuplicates).toHaveLength(expectedCount);
+});
+
+it.each([
+  ['submitted', [0, 1]],
+  ['approved', [1, 0]],
+] as const)('pages through two %s expenses in creation order %j', async (status, expectedOrder) => {
+  const { id: driverId } = await server.createDriver();
+  const olderExpense = await server.createExpense({ driverId, status, createdAt: getDaysAgo(2) });
+  const newerExpense = await server.createExpense({ driverId, status, createdAt: getDaysAgo(1) });
+  const createdIds = [olderExpense.id, newerExpense.id];
+
+  const pages = await listPageIds(office, `/admin/api/expenses?status=${status}&limit=1`);
+
+  const listedIds = pages.flat().filter((id) => createdIds.includes(id));
+  expect(listedIds).toEqual(expectedOrder.map((index) => createdIds[index]));
 });

@@ -20,7 +20,36 @@ it("reports the same figures as the driver's phone", async () => {
   const { body } = await office.get('/admin/api/reports?month=2026-06');
 
   const { body: phoneStats } = await client.get('/stats?month=2026-06');
-  expect(body.items.find(({ driverId }) => driverId === driver.id)).toMatchObject(phoneStats);
+  expect(body.items.find(({ driverId }: { driverId: string }) => driverId === driver.id)).toMatchObject(
+    phoneStats,
+  );
+});
+
+it("totals only the month's approved expenses", async () => {
+  const { id: driverId } = await server.createDriver();
+  await server.createExpense({ driverId, billDate: '2026-06-01', status: 'approved', amount: '10.25' });
+  await server.createExpense({ driverId, billDate: '2026-06-30', status: 'approved', amount: '20.50' });
+  await server.createExpense({ driverId, billDate: '2026-06-30', status: 'submitted' });
+  await server.createExpense({ driverId, billDate: '2026-07-01', status: 'approved' });
+
+  const { body } = await office.get('/admin/api/reports?month=2026-06');
+
+  expect(body.items).toContainEqual(expect.objectContaining({ driverId, approvedTotal: '30.75' }));
+});
+
+it('exports the headings for a month without expenses', async () => {
+  const { content } = await office.get('/admin/api/reports/bills.csv?month=2020-01');
+
+  expect(content.toString()).toMatch(/^\ufeff"Bill date",.*"Office comment"\n$/);
+});
+
+it('keeps a note with quotes, commas and line breaks in one cell', async () => {
+  const note = 'Gate "B",\n=1+1';
+  await server.createExpense({ driverId: (await server.createDriver()).id, billDate: '2026-06-10', note });
+
+  const { content } = await office.get('/admin/api/reports/bills.csv?month=2026-06');
+
+  expect(content.toString()).toContain(',"Gate ""B"",\n=1+1",');
 });
 
 it('exports the hours of a driver who has since been disabled', async () => {

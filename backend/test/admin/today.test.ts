@@ -1,6 +1,7 @@
 import { addDays, HOUR_MS, MINUTE_MS } from '@amberlane/contracts';
-import { getSalonToday } from '../support/testSalon';
+import type { Alert } from '@amberlane/contracts/admin';
 import { afterAll, describe, expect, it } from 'vitest';
+import { getSalonToday } from '../support/testSalon';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -12,7 +13,7 @@ const getPastTime = (ageMs: number) => new Date(Date.now() - ageMs);
 
 async function getAlerts(driverId: string) {
   const { body } = await office.get('/admin/api/today');
-  return body.alerts.filter((alert) => alert.driverId === driverId);
+  return body.alerts.filter((alert: Alert) => alert.driverId === driverId);
 }
 
 it("reports a driver's latest position, whatever the order of arrival", async () => {
@@ -22,7 +23,7 @@ it("reports a driver's latest position, whatever the order of arrival", async ()
 
   const { body } = await office.get('/admin/api/today');
 
-  expect(body.drivers.find(({ id }) => id === driver.id).position.lat).toBe(25.2);
+  expect(body.drivers.find(({ id }: { id: string }) => id === driver.id).position.lat).toBe(25.2);
 });
 
 describe('track', () => {
@@ -82,6 +83,25 @@ describe('alerts', () => {
     expect(await getAlerts(driver.id)).toMatchObject([
       { type: 'failed_face_check', enrolmentPhotoUrls: [photo.url] },
     ]);
+  });
+
+  it('omits a failed face check that a passed one followed', async () => {
+    const { id: driverId } = await server.createDriver();
+    await server.createFaceCheck({ driverId, status: 'failed', createdAt: getPastTime(MINUTE_MS) });
+
+    await server.createFaceCheck({ driverId, status: 'passed' });
+
+    expect(await getAlerts(driverId)).toEqual([]);
+  });
+
+  it('lists no offline conflict when the driver has entered the finish code twice', async () => {
+    const { client, driver } = await server.createOnDutyDriver();
+    const trip = await server.createTrip({ driverId: driver.id, status: 'in_progress' });
+    await client.post(`/trips/${trip.id}/finish`, { code: trip.finishCode });
+
+    await client.post(`/trips/${trip.id}/finish`, { code: trip.finishCode });
+
+    expect(await getAlerts(driver.id)).toEqual([]);
   });
 
   it('lists an offline conflict until the office settles it', async () => {

@@ -1,20 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
+import { listPageIds } from '../support/apiClient';
+import { TRIP_DETAILS } from '../support/routes/dispatcherRoutes';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 const { client: office, dispatcher } = await server.createSignedInDispatcher();
 afterAll(server.close);
 
-const DETAILS = {
-  scheduledAt: '2030-03-05T06:15:00.000Z',
-  pickup: { area: '', address: 'Al Barsha, 23rd Street', lat: 25.11, lon: 55.2 },
-  drop: { area: 'Dubai Marina', address: 'Marina Gate 2', lat: 25.08, lon: 55.14 },
-  passengerType: 'customer',
-  passengerName: 'Mariam Haddad',
-  passengerCount: 2,
-  notes: '',
-};
 const REASON = { reason: 'Passenger called' };
 
 async function createAssignedTrip(values = {}) {
@@ -25,15 +18,15 @@ describe('booking', () => {
   it('stores the details with two different four-digit codes', async () => {
     const driver = await server.createDriver();
 
-    const { body } = await office.post('/admin/api/trips', { ...DETAILS, driverId: driver.id });
+    const { body } = await office.post('/admin/api/trips', { ...TRIP_DETAILS, driverId: driver.id });
 
     const code = expect.stringMatching(/^\d{4}$/);
-    expect(body).toMatchObject({ ...DETAILS, startCode: code, finishCode: code });
+    expect(body).toMatchObject({ ...TRIP_DETAILS, startCode: code, finishCode: code });
     expect(body.startCode).not.toBe(body.finishCode);
   });
 
   it('returns the stored trip for a repeated request', async () => {
-    const request = { ...DETAILS, id: randomUUID(), driverId: (await server.createDriver()).id };
+    const request = { ...TRIP_DETAILS, id: randomUUID(), driverId: (await server.createDriver()).id };
     const firstResponse = await office.post('/admin/api/trips', request);
 
     const secondResponse = await office.post('/admin/api/trips', request);
@@ -44,24 +37,30 @@ describe('booking', () => {
   it('refuses a disabled driver', async () => {
     const driver = await server.createDriver({ active: false });
 
-    const response = await office.post('/admin/api/trips', { ...DETAILS, driverId: driver.id });
+    const response = await office.post('/admin/api/trips', { ...TRIP_DETAILS, driverId: driver.id });
 
     expect(response.body.field).toBe('driverId');
+  });
+
+  it.each(['completed', 'cancelled'])('refuses to edit a trip that is %s', async (status) => {
+    const trip = await createAssignedTrip({ status });
+
+    expect((await office.patch(`/admin/api/trips/${trip.id}`, TRIP_DETAILS)).status).toBe(409);
   });
 
   it('keeps the codes of an edited trip', async () => {
     const { id, startCode, finishCode } = await createAssignedTrip();
 
-    const { body } = await office.patch(`/admin/api/trips/${id}`, DETAILS);
+    const { body } = await office.patch(`/admin/api/trips/${id}`, TRIP_DETAILS);
 
-    expect(body).toMatchObject({ ...DETAILS, startCode, finishCode });
+    expect(body).toMatchObject({ ...TRIP_DETAILS, startCode, finishCode });
   });
 
   it.each([
     ['06:59', 1],
     ['07:00', 0],
   ])('finds that a pickup at %s overlaps %i trips at 06:15', async (time, expectedCount) => {
-    const { driverId } = await createAssignedTrip({ scheduledAt: new Date(DETAILS.scheduledAt) });
+    const { driverId } = await createAssignedTrip({ scheduledAt: new Date(TRIP_DETAILS.scheduledAt) });
 
     const { body } = await office.get(
       `/admin/api/trips/overlaps?driverId=${driverId}&scheduledAt=2030-03-05T${time}:00Z`,
@@ -101,9 +100,20 @@ describe('listing', () => {
     );
 
     expect([...firstPage.body.items, ...secondPage.body.items]).toMatchObject([
-      { id: trips[1].id },
-      { id: trips[2].id },
+      { id: trips[1]?.id },
+      { id: trips[2]?.id },
     ]);
+  });
+
+  it("lists each of one driver's trips once when they have the same time", async () => {
+    const scheduledAt = new Date(TRIP_DETAILS.scheduledAt);
+    const { id, driverId } = await createAssignedTrip({ scheduledAt });
+    const secondTrip = await server.createTrip({ driverId, scheduledAt });
+    await createAssignedTrip({ scheduledAt });
+
+    const pages = await listPageIds(office, `/admin/api/trips?date=2030-03-05&driverId=${driverId}&limit=1`);
+
+    expect(pages.flat()).toEqual([id, secondTrip.id].sort());
   });
 
   it('marks a handover that was confirmed offline', async () => {
@@ -140,6 +150,29 @@ describe('overrides', () => {
     const response = await office.post(`/admin/api/trips/${trip.id}/reassign`, { ...REASON, driverId });
 
     expect(response.status).toBe(expectedStatus);
+  });
+
+  it.each([
+    ['cancel', 'cancelled'],
+    ['cancel', 'completed'],
+    ['complete', 'completed'],
+    ['unlock', 'assigned'],
+  ])('neither applies nor records %s for a trip that is %s', async (action, status) => {
+    const trip = await createAssignedTrip({ status });
+
+    const response = await office.post(`/admin/api/trips/${trip.id}/${action}`, REASON);
+
+    expect(response.status).toBe(409);
+    expect((await office.get(`/admin/api/overrides?subjectId=${trip.id}`)).body.items).toEqual([]);
+  });
+
+  it('lets the new driver start a reassigned trip that was locked', async () => {
+    const trip = await createAssignedTrip({ codeAttempts: 5 });
+    const { client, driver } = await server.createOnDutyDriver();
+
+    await office.post(`/admin/api/trips/${trip.id}/reassign`, { ...REASON, driverId: driver.id });
+
+    expect((await client.post(`/trips/${trip.id}/start`, { code: trip.startCode })).status).toBe(200);
   });
 
   it('records who, when and why', async () => {

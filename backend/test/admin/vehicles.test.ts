@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, it } from 'vitest';
+import { raceRequests } from '../support/locks';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -26,12 +27,31 @@ it('refuses another spelling of an existing plate', async () => {
   expect(response.body.field).toBe('plate');
 });
 
+it('creates one vehicle from simultaneous equal requests', async () => {
+  const createVehicle = () => office.post('/admin/api/vehicles', { ...DETAILS, plate: 'P 77120' });
+
+  const responses = await raceRequests(server, 'lock vehicles in share mode', createVehicle, createVehicle);
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
+});
+
+it('keeps the QR code and reading of an edited vehicle', async () => {
+  const vehicle = await server.createVehicle();
+
+  const { body } = await office.patch(`/admin/api/vehicles/${vehicle.id}`, {
+    ...DETAILS,
+    plate: vehicle.plate,
+  });
+
+  expect(body).toEqual({ ...vehicle, model: DETAILS.model });
+});
+
 describe('odometer correction', () => {
   function createMistypedSession() {
     return server.createOnDutyDriver({ state: 'ended', startOdometerKm: 1005, endOdometerKm: 1850 });
   }
 
-  function correctSession(sessionId: string, endOdometerKm: number) {
+  function correctSession(sessionId: string, endOdometerKm: number | null) {
     return office.post(`/admin/api/sessions/${sessionId}/odometer`, {
       ...REASON,
       startOdometerKm: 1005,
@@ -41,7 +61,7 @@ describe('odometer correction', () => {
 
   async function getLastOdometerKm(vehicleId: string) {
     const { body } = await office.get('/admin/api/vehicles');
-    return body.items.find(({ id }) => id === vehicleId).lastOdometerKm;
+    return body.items.find(({ id }: { id: string }) => id === vehicleId).lastOdometerKm;
   }
 
   it('fixes the session and its vehicle together', async () => {
@@ -67,6 +87,26 @@ describe('odometer correction', () => {
     await correctSession(session.id, 1085);
 
     expect(await getLastOdometerKm(vehicle.id)).toBe(1900);
+  });
+
+  it('lets a driver with a mistyped start reading end the duty', async () => {
+    const { client, session } = await server.createOnDutyDriver({ startOdometerKm: 10_050 });
+
+    await correctSession(session.id, null);
+
+    expect((await client.post('/duty/end', { sessionId: session.id, endOdometerKm: 1085 })).status).toBe(200);
+  });
+
+  it('refuses a closing reading for an open session', async () => {
+    const { session } = await server.createOnDutyDriver();
+
+    expect((await correctSession(session.id, 1085)).body.field).toBe('endOdometerKm');
+  });
+
+  it('refuses to remove a closing reading', async () => {
+    const { session } = await createMistypedSession();
+
+    expect((await correctSession(session.id, null)).body.field).toBe('endOdometerKm');
   });
 
   it('names the valid range for a closing reading below the start', async () => {
