@@ -21,7 +21,7 @@
 }
 
 @utility input {
-  @apply min-h-11 w-full min-w-0 rounded-tile border border-muted/50 bg-surface px-3.5 py-2 text-text placeholder:text-muted focus-visible:outline-offset-0 aria-invalid:border-error pointer-coarse:text-base;
+  @apply min-h-11 w-full min-w-0 rounded-tile border border-muted/70 bg-surface px-3.5 py-2 text-text placeholder:text-muted focus-visible:outline-offset-0 aria-invalid:border-error aria-invalid:outline-error pointer-coarse:text-base;
 }
 
 @utility numeric-cell {

@@ -118,7 +118,7 @@ test('Drivers', async ({ admin, office, page }) => {
   await admin.captureScreen('driver-edit-refused');
 });
 
-test('Vehicles and Reports', async ({ admin, office }) => {
+test('Vehicles and Reports', async ({ admin, office, page }) => {
   await seedSalon(office);
   await admin.signIn('/vehicles');
   await admin.captureScreen('vehicles');
@@ -128,6 +128,9 @@ test('Vehicles and Reports', async ({ admin, office }) => {
   await admin.captureScreen('vehicle');
   await captureDialog(admin, 'Correct', 'session-odometer');
   await captureDialog(admin, 'Set odometer', 'vehicle-odometer');
+  await page.emulateMedia({ media: 'print' });
+  await admin.captureScreen('sticker-print');
+  await page.emulateMedia({ media: 'screen' });
   await admin.openPage('Reports');
   await admin.getButton('Previous month').click();
   await admin.captureScreen('reports');

@@ -29,7 +29,7 @@ test('a new salon', async ({ admin }) => {
 });
 
 test('a slow and then unreachable server', async ({ admin, page, consoleErrors }) => {
-  consoleErrors.allowPattern(/ERR_FAILED/);
+  consoleErrors.allowPattern(/ERR_FAILED|Failed to fetch dynamically imported module/);
   await admin.signIn();
   await page.route('**/admin/api/drivers*', () => {});
   await admin.openPage('Drivers');
@@ -39,6 +39,11 @@ test('a slow and then unreachable server', async ({ admin, page, consoleErrors }
   await admin.openPage('Bills');
   await admin.getText('The server is not answering').waitFor();
   await admin.captureScreen('error');
+
+  await page.route('**/admin/assets/**', (route) => route.abort());
+  await page.getByRole('link', { name: 'Reports' }).click();
+  await admin.getButton('Reload').waitFor();
+  await admin.captureScreen('page-error');
 });
 
 test('Talk', async ({ admin, office, page, consoleErrors }) => {

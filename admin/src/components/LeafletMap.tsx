@@ -11,7 +11,7 @@ import { type Tone, TONE_CLASSES } from './Chip';
 const WORLD_ZOOM = 2;
 const FIT_OPTIONS: Leaflet.FitBoundsOptions = {
   paddingTopLeft: [72, 40],
-  paddingBottomRight: [88, 72],
+  paddingBottomRight: [112, 84],
   maxZoom: 15,
   animate: false,
 };
@@ -109,7 +109,7 @@ function Marker({ map, marker }: { map: Leaflet.Map; marker: MapMarker }): React
         </span>
         <span
           className={clsx(
-            'max-w-36 truncate rounded-full px-2.5 py-1 text-xs font-bold shadow-sm',
+            'max-w-32 truncate rounded-full px-2.5 py-1 text-xs font-bold shadow-sm',
             isSelected ? 'bg-text text-surface' : 'bg-surface text-text',
           )}
         >

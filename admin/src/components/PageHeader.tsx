@@ -18,7 +18,7 @@ export function PageHeader({ title, subtitle, chip, parentPath, children }: Page
   return (
     <header className="flex min-h-14 flex-wrap items-center justify-between gap-3">
       <title>{`${alertCount ? `(${alertCount}) ` : ''}${title} · Amberlane Office`}</title>
-      <div className="flex min-w-0 items-center gap-4">
+      <div className="flex min-w-0 grow items-center gap-4 max-sm:basis-36">
         {parentPath && <LinkButton to={parentPath} size="icon" icon={ArrowLeft} aria-label="Back" />}
         <div className="min-w-0 wrap-anywhere">
           <div className="flex flex-wrap items-center gap-x-3">

@@ -10,9 +10,11 @@ import { usePolledOverview } from '../hooks/useOverview';
 import { Sidebar } from './Sidebar';
 import { TalkPanel } from './TalkPanel';
 
+/** Clears the Talk bar of narrow screens. */
+const TOAST_OFFSET = { bottom: 88 };
 const TOAST_CLASSES = {
   toast:
-    'flex w-full items-center gap-3 rounded-control border border-border bg-surface px-4 py-3.5 font-sans text-text shadow-xl scheme-dark',
+    'flex w-full items-center gap-3 rounded-control border border-border bg-raised px-4 py-3.5 font-sans text-text shadow-xl scheme-dark',
   title: 'font-bold',
   description: 'text-muted',
   icon: 'text-success in-data-[type=error]:text-error',
@@ -45,7 +47,7 @@ export function Layout(): ReactElement {
         <div className="mx-auto flex max-w-400 flex-col gap-4 p-4 lg:px-7 lg:py-6">
           {overview.isRefetchError && (
             <Notice tone="warning" icon={CloudOff}>
-              <strong>The server is not answering.</strong> This is how things stood at{' '}
+              <strong>The server is not answering.</strong> Last updated at{' '}
               {formatTime(overview.dataUpdatedAt)}. Reconnecting…
             </Notice>
           )}
@@ -56,8 +58,13 @@ export function Layout(): ReactElement {
       </main>
       <TalkPanel />
       {dialog}
-      <div className="fixed z-20">
-        <Toaster position="top-center" toastOptions={{ unstyled: true, classNames: TOAST_CLASSES }} />
+      <div className="pointer-events-none fixed z-20">
+        <Toaster
+          position="bottom-center"
+          offset={TOAST_OFFSET}
+          mobileOffset={TOAST_OFFSET}
+          toastOptions={{ unstyled: true, classNames: TOAST_CLASSES }}
+        />
       </div>
     </div>
   );

@@ -13,6 +13,8 @@ const formSchema = loginRequestSchema.extend({
   identifier: createTextSchema(100).min(1, 'Enter your username'),
 });
 
+const ROAD_PATH = 'M-900 370H270a65 65 0 0 0 0-130H210a65 65 0 0 1 0-130H450';
+
 function RoadIllustration(): ReactElement {
   return (
     <svg
@@ -22,18 +24,10 @@ function RoadIllustration(): ReactElement {
       strokeLinecap="round"
       className="-mx-12 my-auto min-h-0 overflow-visible max-lg:hidden"
     >
-      <circle cx="450" cy="110" r="150" className="fill-primaryTint" />
-      <path
-        d="M-900 370H170c130 0 150-110 60-130s-40-130 90-130h130"
-        strokeWidth="56"
-        className="stroke-surface"
-      />
-      <path
-        d="M-900 370H170c130 0 150-110 60-130s-40-130 90-130h130"
-        strokeWidth="4"
-        strokeDasharray="16 20"
-        className="stroke-primary"
-      />
+      <circle cx="450" cy="110" r="110" className="fill-primaryTint" />
+      <circle cx="450" cy="110" r="72" className="fill-primaryTint" />
+      <path d={ROAD_PATH} strokeWidth="56" className="stroke-surface" />
+      <path d={ROAD_PATH} strokeWidth="4" strokeDasharray="16 20" className="stroke-primary" />
       <circle cx="450" cy="110" r="40" className="fill-primary" />
       <CarFront x="430" y="90" size="40" className="text-onPrimary" />
     </svg>

@@ -79,11 +79,11 @@ export function ExpenseBrowser({ status, expenses, listFooter }: ExpenseBrowserP
   }
 
   return (
-    <div className="grid grid-cols-1 items-start gap-4 md:grid-cols-[19rem_minmax(0,1fr)] xl:grid-cols-[21rem_minmax(0,1fr)]">
+    <div className="grid grid-cols-1 items-start gap-4 xl:grid-cols-[21rem_minmax(0,1fr)]">
       <div
         role="group"
         aria-label="Bills"
-        className="flex max-h-60 flex-col gap-0.5 overflow-y-auto card p-2 md:max-h-[calc(100dvh-7.5rem)]"
+        className="grid max-h-44 grid-cols-1 gap-0.5 overflow-y-auto card p-2 md:max-xl:grid-cols-2 xl:max-h-[calc(100dvh-7.5rem)]"
       >
         {expenses.length === 0 && <p className="p-3 text-muted">{EMPTY_TEXTS[status].title}</p>}
         {expenses.map((expense) => (

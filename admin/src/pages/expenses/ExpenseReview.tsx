@@ -119,7 +119,7 @@ export function ExpenseReview(props: ExpenseReviewProps): ReactElement {
       <Photo
         mediaUrl={expense.photoUrl}
         alt="Photo of the bill"
-        className="min-h-64 object-contain @xl:min-h-[min(36rem,100dvh-11rem)]"
+        className="min-h-96 object-contain xl:min-h-[min(36rem,100dvh-11rem)]"
       />
       <div className="flex flex-col gap-5">
         <div>

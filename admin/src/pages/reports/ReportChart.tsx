@@ -1,11 +1,21 @@
 import type { DriverReport } from '@amberlane/contracts/admin';
 import { type ReactElement, useState } from 'react';
-import { Bar, BarChart, LabelList, XAxis, YAxis } from 'recharts';
+import { Bar, BarChart, LabelList, XAxis, YAxis, type YAxisTickContentProps } from 'recharts';
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatMetric, type Metric, METRIC_LABELS } from './metrics';
 
 const ROW_HEIGHT = 44;
+const NAME_WIDTH = 130;
+
+/** SVG text cannot end in an ellipsis. */
+function renderNameTick({ y, payload }: YAxisTickContentProps): ReactElement {
+  return (
+    <foreignObject y={y} width={NAME_WIDTH} height={ROW_HEIGHT} className="-translate-y-2.5">
+      <p className="truncate pr-3 leading-5">{payload.value}</p>
+    </foreignObject>
+  );
+}
 
 export function ReportChart({ reports }: { reports: DriverReport[] }): ReactElement {
   const [metric, setMetric] = useState<Metric>('hours');
@@ -19,7 +29,7 @@ export function ReportChart({ reports }: { reports: DriverReport[] }): ReactElem
       }
     >
       {/* The table below the chart gives the same figures to screen readers. */}
-      <div aria-hidden className="pointer-events-none text-caption font-bold [&_text]:fill-text">
+      <div aria-hidden className="pointer-events-none text-caption font-bold">
         <BarChart
           responsive
           width="100%"
@@ -33,11 +43,11 @@ export function ReportChart({ reports }: { reports: DriverReport[] }): ReactElem
           <YAxis
             type="category"
             dataKey="fullName"
-            width={130}
+            width={NAME_WIDTH}
             interval={0}
             axisLine={false}
             tickLine={false}
-            tick={{ maxLines: 2 }}
+            tick={renderNameTick}
           />
           <Bar
             dataKey={metric}
@@ -50,6 +60,7 @@ export function ReportChart({ reports }: { reports: DriverReport[] }): ReactElem
             <LabelList
               dataKey={metric}
               position="right"
+              style={{ fill: 'currentColor' }}
               offset={10}
               formatter={(value) => formatMetric(Number(value))}
             />

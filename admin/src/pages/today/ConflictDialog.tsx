@@ -30,7 +30,11 @@ export function ConflictDialog({
       description={`${driverName} entered the ${action} code at ${formatTime(occurredAt)} without signal, but ${CONFLICT_TEXTS[outcome]}. Ask whether the passenger travelled.`}
       submitLabel="Settle"
       successMessage="Conflict settled"
-      suggestedReasons={['Passenger travelled', 'Trip did not take place']}
+      suggestedReasons={
+        resolution === 'complete'
+          ? ['Passenger travelled']
+          : ['Trip did not take place', 'Spoke to the driver']
+      }
       onSubmit={(request) => overrideTrip(trip.id, resolution, request)}
     >
       <TripSummary trip={trip} />

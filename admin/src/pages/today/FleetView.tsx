@@ -28,7 +28,9 @@ function DriverCaption({
 export function FleetView({ drivers }: { drivers: DriverStatus[] }): ReactElement {
   const [selectedId, setSelectedId] = useState<string>();
   const selectedDriver =
-    drivers.find(({ id }) => id === selectedId) ?? drivers.find(({ position }) => position);
+    drivers.find(({ id }) => id === selectedId) ??
+    drivers.find(({ dutyState }) => dutyState === 'online') ??
+    drivers.find(({ session }) => session);
   const sortedDrivers = drivers.toSorted((first, second) => Number(!first.session) - Number(!second.session));
 
   return (

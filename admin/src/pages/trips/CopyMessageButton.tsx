@@ -25,8 +25,8 @@ export function CopyMessageButton({
   }
 
   return (
-    <Button icon={Copy} onClick={copyMessage} {...props}>
-      Copy message
+    <Button icon={Copy} title="Copy the message with the codes" onClick={copyMessage} {...props}>
+      <span className="max-xl:in-[td]:sr-only">Copy message</span>
     </Button>
   );
 }

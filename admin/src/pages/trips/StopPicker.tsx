@@ -1,6 +1,8 @@
-import type { Coordinates } from '@amberlane/contracts';
+import { type Coordinates, getDistanceM } from '@amberlane/contracts';
+import type { TripStop } from '@amberlane/contracts/admin';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import type { MapMarker } from '../../components/LeafletMap';
 import { MapView } from '../../components/MapView';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAccount } from '../../hooks/useAccount';
@@ -16,7 +18,19 @@ import {
 import { getStopArea } from '../../utils/tripText';
 import { createStopMarker } from './stopMarkers';
 
-const MAX_LANDMARK_COUNT = 5;
+const MAX_LANDMARK_COUNT = 6;
+const MIN_LANDMARK_DISTANCE_M = 5000;
+
+/** Marks recent stops for orientation, except where their labels would cover another marker's. */
+function addLandmarks(stopMarkers: MapMarker[], recentStops: TripStop[]): MapMarker[] {
+  const markers = [...stopMarkers];
+  for (const stop of recentStops.slice(0, MAX_LANDMARK_COUNT)) {
+    if (markers.every(({ position }) => getDistanceM(position, stop) >= MIN_LANDMARK_DISTANCE_M)) {
+      markers.push({ id: formatCoordinates(stop), position: stop, label: getStopArea(stop) });
+    }
+  }
+  return markers;
+}
 
 interface StopPickerProps {
   form: TripForm;
@@ -41,17 +55,14 @@ export function StopPicker({
       ? createStopMarker(name, { ...stops[name], ...position.coordinates })
       : [];
   });
-  const landmarks = useRecentBookings('')
-    .stops.slice(0, MAX_LANDMARK_COUNT)
-    .map((stop, index) => ({ id: String(index), position: stop, label: getStopArea(stop) }))
-    .filter((landmark) => !stopMarkers.some(({ label }) => label === landmark.label));
-  const markers = [...landmarks, ...stopMarkers];
+  const recentStops = useRecentBookings('').stops;
+  const markers = addLandmarks(stopMarkers, recentStops);
 
   // A pasted or chosen position refits the view. A click must not move the map under the pointer.
   const positions = { pickup: pickup.position, drop: drop.position };
   const positionsKey = JSON.stringify(positions);
   const viewKey =
-    lastPick?.positionsKey === positionsKey ? lastPick.viewKey : positionsKey + landmarks.length;
+    lastPick?.positionsKey === positionsKey ? lastPick.viewKey : positionsKey + recentStops.length;
 
   function pickPosition(coordinates: Coordinates): void {
     const position = formatCoordinates(coordinates);

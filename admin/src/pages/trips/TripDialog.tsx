@@ -1,6 +1,6 @@
 import { type AdminTrip, type CreateTripRequest, LATE_PICKUP_DELAY_MS } from '@amberlane/contracts/admin';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import { v4 as createUuid } from 'uuid';
@@ -32,7 +32,7 @@ interface TripDialogProps {
 
 export function TripDialog({ title, initialInput, editedTrip }: TripDialogProps): ReactElement {
   const { timeZone } = useSalon();
-  const { nowMs } = useClock();
+  const { nowMs, formatRelativeTime } = useClock();
   const navigate = useNavigate();
   // A retry after a lost response sends the same id, so the trip is booked once.
   const [tripId] = useState(() => editedTrip?.id ?? createUuid());
@@ -41,10 +41,15 @@ export function TripDialog({ title, initialInput, editedTrip }: TripDialogProps)
     resolver: zodResolver(createTripFormSchema(timeZone)),
     defaultValues: initialInput,
   });
-  const { control } = form;
+  const { control, setFocus } = form;
   const [date, time, driverId] = useWatch({ control, name: ['date', 'time', 'driverId'] });
   const scheduledAt = toTimestamp(date, time, timeZone);
   const isInPast = scheduledAt !== null && Date.parse(scheduledAt) < nowMs - LATE_PICKUP_DELAY_MS;
+
+  // In a prefilled form, the time is what remains to be entered or changed.
+  useEffect(() => {
+    if (initialInput.passengerName !== '') setFocus('time');
+  }, [initialInput.passengerName, setFocus]);
 
   async function bookTrip(request: CreateTripRequest): Promise<void> {
     await createTrip({ ...request, id: tripId });
@@ -56,6 +61,9 @@ export function TripDialog({ title, initialInput, editedTrip }: TripDialogProps)
       form={form}
       width="wide"
       title={title}
+      description={
+        scheduledAt ? `Pickup: ${formatRelativeTime(scheduledAt)}` : "Times are in the salon's time zone."
+      }
       submitLabel={editedTrip ? 'Save changes' : 'Book trip'}
       successMessage={editedTrip ? 'Trip saved' : 'Trip booked'}
       onSubmit={editedTrip ? (details) => updateTrip(tripId, details) : bookTrip}

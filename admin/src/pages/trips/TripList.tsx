@@ -35,18 +35,22 @@ export function TripList({ date, driverId }: { date: string; driverId?: string }
             <bdi>{trip.passengerName}</bdi>
             {trip.passengerCount > 1 && ` +${trip.passengerCount - 1}`}
           </Link>
-          <p className="text-caption text-muted md:hidden">
+          <p className="line-clamp-3 text-caption text-muted md:hidden">
             {formatRoute(trip)} · {trip.driverName}
           </p>
         </>
       ),
     },
     { header: 'Route', className: 'max-md:hidden', renderCell: formatRoute },
-    { header: 'Driver', className: 'max-md:hidden', renderCell: (trip) => trip.driverName },
+    {
+      header: 'Driver',
+      className: 'max-md:hidden',
+      renderCell: ({ driverName }) => <p className="truncate max-xl:max-w-32">{driverName}</p>,
+    },
     { header: 'Status', renderCell: (trip) => <TripChip trip={trip} /> },
     {
       header: 'Codes',
-      className: 'w-40 max-md:hidden',
+      className: 'max-md:hidden xl:w-40',
       renderCell: (trip) =>
         isTripOpen(trip) ? (
           <CopyMessageButton trip={trip} size="small" variant="subtle" />

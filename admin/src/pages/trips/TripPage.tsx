@@ -37,7 +37,7 @@ function RouteCard({ trip }: { trip: AdminTrip }): ReactElement {
       {STOP_NAMES.map((stopName) => (
         <div key={stopName} className="flex flex-wrap items-center gap-3">
           <StopIcon stopName={stopName} />
-          <div className="flex-1 basis-40 wrap-anywhere">
+          <div className="flex-1 basis-32 wrap-anywhere">
             <p className="overline-label">{STOP_LABELS[stopName]}</p>
             <p className="font-bold">{trip[stopName].address}</p>
           </div>
@@ -47,7 +47,7 @@ function RouteCard({ trip }: { trip: AdminTrip }): ReactElement {
       <MapView
         className="min-h-72 flex-1"
         markers={STOP_NAMES.map((stopName) => createStopMarker(stopName, trip[stopName]))}
-        viewKey={JSON.stringify([trip.pickup, trip.drop])}
+        viewKey={JSON.stringify([trip.pickup, trip.drop, trip.status])}
       />
     </Card>
   );
@@ -58,7 +58,7 @@ function CodesCard({ trip }: { trip: AdminTrip }): ReactElement {
 
   return (
     <Card
-      title="Passenger's codes"
+      title="Codes"
       className="text-text scheme-dark"
       actions={<CopyMessageButton trip={trip} variant="primary" />}
     >

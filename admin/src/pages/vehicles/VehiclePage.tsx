@@ -59,7 +59,7 @@ function SessionsCard({ vehicleId }: { vehicleId: string }): ReactElement {
       header: 'Readings',
       className: 'text-right',
       renderCell: (session) => (
-        <DialogButton size="small" variant="subtle" dialog={<SessionOdometerDialog session={session} />}>
+        <DialogButton size="small" icon={Pencil} dialog={<SessionOdometerDialog session={session} />}>
           Correct
         </DialogButton>
       ),
