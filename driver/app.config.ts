@@ -92,6 +92,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-audio', { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: true }],
+    'expo-background-task',
     ['expo-camera', { cameraPermission: PERMISSION_TEXTS.camera }],
     // microphonePermission: false would remove RECORD_AUDIO from the whole app.
     ['expo-image-picker', { photosPermission: PERMISSION_TEXTS.photos }],

@@ -4,6 +4,9 @@ import { MAX_CLIP_DURATION_MS, MIN_CLIP_DURATION_MS } from '../voiceClips';
 import type { RecordedAudio, Recording } from './audio';
 import type { PlaybackQueue } from './playbackQueue';
 
+// The recorder stops itself at the limit. On Android, a second stop at the same moment loses the clip.
+const MAX_PRESS_DURATION_MS = MAX_CLIP_DURATION_MS + 500;
+
 export type PressOutcome = 'recorded' | 'cancelled' | 'too_short' | 'failed';
 type PressEnd = 'released' | 'cancelled';
 
@@ -59,7 +62,7 @@ export function createPushToTalk({
     }
 
     store.setState({ recording: { startedAtMs: Date.now(), getInputLevel: recording.getInputLevel } });
-    const limitTimer = setTimeout(() => endPress('released'), MAX_CLIP_DURATION_MS);
+    const limitTimer = setTimeout(() => endPress('released'), MAX_PRESS_DURATION_MS);
     const pressEnd = await press;
     clearTimeout(limitTimer);
     const audio = await recording.stop();

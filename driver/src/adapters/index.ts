@@ -1,6 +1,7 @@
 import type { AppLifecycle } from './appLifecycle';
 import type { AudioPlayer } from './audioPlayer';
 import type { AudioRecorder } from './audioRecorder';
+import type { BackgroundScheduler } from './backgroundScheduler';
 import type { Camera } from './camera';
 import type { DatePicker } from './datePicker';
 import type { FileStore } from './fileStore';
@@ -19,6 +20,7 @@ export interface Adapters {
   appLifecycle: AppLifecycle;
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
+  backgroundScheduler: BackgroundScheduler;
   camera: Camera;
   createUuid: () => string;
   DatePicker: DatePicker;

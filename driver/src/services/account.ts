@@ -1,6 +1,7 @@
 import type { Adapters } from '../adapters';
 import type { AccountContext, ServiceLifecycle } from './accountContext';
 import { type ApiDependencies, createApiClient, type Credentials } from './apiClient';
+import { type BackgroundDelivery, createBackgroundDelivery } from './backgroundDelivery';
 import { createDutyService, DUTY_KEY, type DutyService } from './duty';
 import { createExpenseService, type ExpenseService } from './expenses/expenses';
 import { createNoticeService } from './notices';
@@ -23,6 +24,7 @@ export interface CoreServices extends AccountContext {
 
 /** The services of one driver. Their storage keys contain the driver's id, so drivers share no data. */
 export interface Account extends CoreServices {
+  backgroundDelivery: BackgroundDelivery;
   expenses: ExpenseService;
   talk: TalkService;
   tracker: Tracker;
@@ -63,6 +65,7 @@ export function createAccount(
     talk: createTalkService(core),
     tracker: createTracker(core),
   };
+  const backgroundDelivery = createBackgroundDelivery(context, features);
 
   // Restored in this order: the outbox precedes the cache, so that a session with a pending End duty
   // never appears open.
@@ -74,12 +77,14 @@ export function createAccount(
     createSyncService(core),
     createTripNotifications(core),
     ...Object.values(features),
+    backgroundDelivery,
     realtime,
   ];
 
   return {
     ...core,
     ...features,
+    backgroundDelivery,
     async restore() {
       for (const service of lifecycles) await service.restore?.();
     },
@@ -88,6 +93,8 @@ export function createAccount(
     },
     async stop() {
       await Promise.allSettled(lifecycles.map((service) => service.stop?.()));
+      // The next person to use the phone must not see this driver's trips.
+      await adapters.notifier.clearNotifications().catch(() => undefined);
     },
   };
 }

@@ -17,7 +17,15 @@ export interface Services {
   start(): Promise<void>;
   /** The handler of the background location task. It needs no earlier call of `start`. */
   handlePositions(positions: Position[]): Promise<void>;
+  /** The handler of the periodic background task. It needs no earlier call of `start`. */
+  sendUnsentData(): Promise<void>;
 }
+
+// A headless launch has no socket or foreground service, and gets only a few positions an hour.
+const HEADLESS_REMINDER = {
+  title: 'Open Amberlane',
+  body: 'Your phone closed the app while you are on duty. Open it to get trips and hear Talk.',
+};
 
 /** Starts no socket, timer or storage access, so it is safe to call in a headless launch. */
 export function createServices(adapters: Adapters, { apiUrl }: ServicesConfig): Services {
@@ -25,6 +33,7 @@ export function createServices(adapters: Adapters, { apiUrl }: ServicesConfig): 
   const connection = createStore<ConnectionState>(() => ({ isOffline: false }));
   const auth = createAuthService(adapters, { apiUrl, clock, connection, fileStore: adapters.fileStore });
   let isStarted = false;
+  let hasReminded = false;
 
   function startAccount(state: AuthState): void {
     if (state.status === 'signed_in') state.account.start();
@@ -48,8 +57,18 @@ export function createServices(adapters: Adapters, { apiUrl }: ServicesConfig): 
       if (state.status === 'signed_out') await adapters.locationProvider.stopUpdates();
       if (state.status !== 'signed_in') return;
       await state.account.tracker.handlePositions(positions);
+      if (isStarted) return;
       // A headless launch has no retry timer, so each location event is a retry.
-      if (!isStarted) await state.account.outbox.drain().catch(() => undefined);
+      await state.account.outbox.drain().catch(() => undefined);
+      if (!hasReminded && !adapters.appLifecycle.isActive() && state.account.duty.store.getState().session) {
+        hasReminded = true;
+        await adapters.notifier.setReminder(HEADLESS_REMINDER);
+      }
+    },
+    async sendUnsentData() {
+      const state = await auth.restore();
+      if (state.status === 'signed_out') await adapters.backgroundScheduler.setEnabled(false);
+      if (state.status === 'signed_in') await state.account.backgroundDelivery.sendUnsentData();
     },
   };
 }

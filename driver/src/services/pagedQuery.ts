@@ -41,3 +41,16 @@ export function replacePagedItem<Item extends { id: string }>(
   }));
   return { ...data, pages };
 }
+
+/** Moves or adds `item` to the start of the first page. */
+export function prependPagedItem<Item extends { id: string }>(
+  data: PagedData<Item> | undefined,
+  item: Item,
+): PagedData<Item> | undefined {
+  const otherItems = replacePagedItem(data, item.id, null);
+  if (!otherItems) return undefined;
+  const pages = otherItems.pages.map((page, index) =>
+    index === 0 ? { ...page, items: [item, ...page.items] } : page,
+  );
+  return { ...otherItems, pages };
+}

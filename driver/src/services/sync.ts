@@ -1,11 +1,13 @@
 import { getLocalMonth, TRIP_SCOPES } from '@amberlane/contracts';
 import { InfiniteQueryObserver, noop, QueryObserver } from '@tanstack/react-query';
+import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../adapters/types';
 import type { AccountContext, ServiceLifecycle } from './accountContext';
 import type { ConnectionState } from './apiClient';
 import { DUTY_KEY, type DutyService } from './duty';
 import { type ProfileService, STATS_KEY } from './profile';
+import { createRetryTimer } from './retryTimer';
 import { TRIPS_KEY, type TripService } from './trips';
 
 interface SyncDependencies extends AccountContext {
@@ -17,7 +19,8 @@ interface SyncDependencies extends AccountContext {
 
 /** Keeps the read cache current, whichever screens are open, so that every list also opens offline. */
 export function createSyncService(dependencies: SyncDependencies): ServiceLifecycle {
-  const { adapters, clock, connection, duty, profile, queryCache, realtime, trips } = dependencies;
+  const { adapters, api, clock, connection, duty, profile, queryCache, realtime, trips } = dependencies;
+  const probeTimer = createRetryTimer(() => api.get('/health', z.unknown()).catch(noop));
   let subscriptions: Unsubscribe[] = [];
 
   // Events are not replayed, so each connection starts with a full refresh.
@@ -44,6 +47,12 @@ export function createSyncService(dependencies: SyncDependencies): ServiceLifecy
     connection.setState({ isOffline: !isReachable });
   }
 
+  // One failed request sets isOffline. While the socket stays connected, no reconnect would clear it.
+  function handleConnectionChange({ isOffline }: ConnectionState): void {
+    if (isOffline && realtime.socket.connected) probeTimer.schedule();
+    else probeTimer.reset();
+  }
+
   function observeQueries(): Unsubscribe[] {
     const { client } = queryCache;
     const month = getLocalMonth(clock.getNowMs(), profile.getIdentity().salon.timeZone);
@@ -59,11 +68,13 @@ export function createSyncService(dependencies: SyncDependencies): ServiceLifecy
     start() {
       subscriptions = [
         ...observeQueries(),
+        connection.subscribe(handleConnectionChange),
         adapters.networkMonitor.subscribe(handleReachability),
         adapters.appLifecycle.subscribe((isActive) => isActive && resumeSync()),
       ];
     },
     stop() {
+      probeTimer.reset();
       for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
     },
   };

@@ -24,6 +24,7 @@ import {
   getPagedItems,
   type PagedData,
   type PagedQueryOptions,
+  prependPagedItem,
   replacePagedItem,
 } from './pagedQuery';
 import type { ReadonlyStore } from './persistedStore';
@@ -82,6 +83,10 @@ export function createTripService(context: AccountContext, requireSession: () =>
       replacePagedItem(data, tripId, trip),
     );
     client.setQueriesData({ queryKey: [...DETAIL_KEY, tripId] }, trip);
+    if (trip?.status === 'in_progress') {
+      // A trip that only Upcoming holds would leave the cache if that list refreshed and Today did not.
+      client.setQueryData<PagedData<Trip>>([...LIST_KEY, 'today'], (data) => prependPagedItem(data, trip));
+    }
     await queryCache.save();
   }
 

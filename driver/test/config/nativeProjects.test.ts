@@ -132,8 +132,10 @@ describe('Info.plist', () => {
     );
   }
 
-  it('declares only the audio and location background modes', () => {
-    expect(new Set(infoPlist.UIBackgroundModes as string[])).toEqual(new Set(['audio', 'location']));
+  it('declares only the audio, location and processing background modes', () => {
+    expect(new Set(infoPlist.UIBackgroundModes as string[])).toEqual(
+      new Set(['audio', 'location', 'processing']),
+    );
   });
 
   it('has exactly the required usage descriptions', () => {

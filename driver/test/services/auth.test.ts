@@ -114,3 +114,12 @@ describe('a revoked token', () => {
     expect(phone.requestLog.slice(earlierRequestCount)).not.toContain('POST /duty/break');
   });
 });
+
+it("removes the driver's trip notifications at sign-out", async () => {
+  const phone = await startTestPhone(server, (await server.createOffDutyDriver()).login);
+  await phone.adapters.notifier.showTripNotification('trip-1', { title: 'New trip', body: 'Today 10:15' });
+
+  await phone.services.auth.signOut();
+
+  expect(phone.adapters.notifier.getTripNotifications()).toEqual([]);
+});

@@ -34,3 +34,9 @@ it('clears the suggestions of a replaced photo', () => {
 
   expect(values).toEqual(getDefaultValues(TODAY));
 });
+
+it('keeps the default date of a draft from an earlier day', () => {
+  const values = applySuggestion(getDefaultValues('2027-01-10'), { ...SUGGESTION, billDate: null }, TODAY);
+
+  expect(values.billDate).toBe('2027-01-10');
+});

@@ -87,6 +87,42 @@ describe('submitting', () => {
   });
 });
 
+describe('a draft that the driver reopens while it is being sent', () => {
+  it('is not stored when it is discarded during the upload', async () => {
+    const { phone, draftId } = await createPhoneWithDraft();
+    const { drafts, photoUploader, submitDraft } = phone.account.expenses;
+    photoUploader.progressByFileName.subscribe(() => drafts.removeDraft(draftId));
+
+    await Promise.allSettled([submitDraft(draftId, VALUES)]);
+
+    expect(await selectExpenses(phone)).toEqual([]);
+  });
+
+  it('applies a correction to the expense that was stored meanwhile', async () => {
+    const { phone, draftId } = await createPhoneWithDraft();
+    const { drafts, photoUploader, submitDraft } = phone.account.expenses;
+    await photoUploader.uploadPhoto(draftId);
+    const openDraft = drafts.store.getState()[0];
+    await submitDraft(draftId, VALUES);
+
+    await drafts.saveValues(openDraft, { ...VALUES, amount: '12.05' });
+    await submitDraft(draftId, { ...VALUES, amount: '12.05' });
+
+    expect(await selectExpenses(phone)).toEqual([{ amount: '12.05', status: 'submitted' }]);
+  });
+
+  it('stays queued when a field only gets the focus', async () => {
+    const { phone, draftId } = await createPhoneWithDraft();
+    const { drafts, submitDraft } = phone.account.expenses;
+    phone.setNetwork('offline');
+    await expect(submitDraft(draftId, VALUES)).rejects.toThrow();
+
+    await drafts.saveValues(drafts.store.getState()[0], { ...VALUES, sources: { amount: 'driver' } });
+
+    expect(drafts.findDraft(draftId)?.stage).toBe('submitted');
+  });
+});
+
 describe('a draft that was submitted offline', () => {
   it('is sent by itself after process death, once the connection returns', async () => {
     const { phone, draftId } = await createPhoneWithDraft();

@@ -1,4 +1,5 @@
 import * as Audio from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import type { AudioRecorder, RecordedAudio } from '../audioRecorder';
 import type { AudioSession } from './audioSession';
@@ -12,6 +13,7 @@ const SPEECH_OPTIONS: Audio.RecordingOptions = {
   bitRate: 32_000,
   isMeteringEnabled: true,
 };
+const KEEP_AWAKE_TAG = 'recording';
 const SILENCE_LEVEL_DB = -60;
 const FINAL_STATUS_TIMEOUT_MS = 2000;
 
@@ -56,6 +58,7 @@ export function createAudioRecorder(audioSession: AudioSession): AudioRecorder {
       async function closeMicrophone(): Promise<void> {
         openRecorder?.release();
         openRecorder = null;
+        deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
         await audioSession.release('recording');
       }
 
@@ -68,6 +71,8 @@ export function createAudioRecorder(audioSession: AudioSession): AudioRecorder {
         });
         await recorder.prepareToRecordAsync(SPEECH_OPTIONS);
         recorder.record({ forDuration: maxDurationMs / 1000 });
+        // A screen timeout would cancel a hands-free recording. Both calls reject without an activity.
+        activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
         return {
           getInputLevel: () => (openRecorder ? getInputLevel(openRecorder) : 0),
           stop: () =>

@@ -37,7 +37,9 @@ export function createAudioSession(): AudioSession {
 
   async function applyMode(): Promise<void> {
     // On iOS, allowsRecording moves Bluetooth audio to the call profile, so it is set only while recording.
-    const mode = { ...BASE_AUDIO_MODE, allowsRecording: referenceCounts.recording > 0 };
+    // Android ignores it, and each mode change there turns the speakerphone on.
+    const allowsRecording = Platform.OS === 'ios' && referenceCounts.recording > 0;
+    const mode = { ...BASE_AUDIO_MODE, allowsRecording };
     if (mode.allowsRecording === appliedMode?.allowsRecording) return;
     await setAudioModeAsync(mode);
     appliedMode = mode;

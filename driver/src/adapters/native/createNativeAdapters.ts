@@ -6,6 +6,7 @@ import { createAppLifecycle } from './appLifecycle';
 import { createAudioPlayer } from './audioPlayer';
 import { createAudioRecorder } from './audioRecorder';
 import { createAudioSession } from './audioSession';
+import { backgroundScheduler } from './backgroundScheduler';
 import { camera } from './camera';
 import { DatePickerDialog } from './DatePickerDialog';
 import { DatePickerSheet } from './DatePickerSheet';
@@ -29,6 +30,7 @@ export function createNativeAdapters({ apiUrl, hasGoogleMapsApiKey }: NativeConf
     appLifecycle: createAppLifecycle(),
     audioPlayer: createAudioPlayer(audioSession),
     audioRecorder: createAudioRecorder(audioSession),
+    backgroundScheduler,
     camera,
     createUuid: randomUUID,
     DatePicker: isAndroid ? DatePickerDialog : DatePickerSheet,

@@ -28,6 +28,13 @@ const TRIP_CHANNEL: AndroidChannel = {
   importance: AndroidImportance.HIGH,
   sound: 'default',
 };
+const REMINDER_NOTIFICATION_ID = 'reminder';
+const REMINDER_CHANNEL: AndroidChannel = {
+  id: 'reminders',
+  name: 'Reminders',
+  description: 'Shown when Amberlane needs to be opened',
+  sound: 'default',
+};
 
 const ANDROID_DEFAULTS: NotificationAndroid = {
   smallIcon: NOTIFICATION_ICON_RESOURCE,
@@ -120,6 +127,16 @@ export function createNotifier(): Notifier {
         ios: { sound: 'default' },
       });
     },
+    async setReminder(content) {
+      if (!content) return notifee.cancelNotification(REMINDER_NOTIFICATION_ID);
+      await notifee.createChannel(REMINDER_CHANNEL);
+      await notifee.displayNotification({
+        id: REMINDER_NOTIFICATION_ID,
+        ...encodeContent(content),
+        android: { ...ANDROID_DEFAULTS, channelId: REMINDER_CHANNEL.id, onlyAlertOnce: true },
+      });
+    },
+    clearNotifications: () => notifee.cancelDisplayedNotifications(),
     subscribeToTripPresses: registerTripPressHandlers(),
     isBatteryOptimizationEnabled: () => notifee.isBatteryOptimizationEnabled(),
     openBatterySettings: () => notifee.openBatteryOptimizationSettings(),

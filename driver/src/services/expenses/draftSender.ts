@@ -17,7 +17,7 @@ interface DraftSenderDependencies extends Pick<AccountContext, 'api'> {
   photoUploader: PhotoUploader;
 }
 
-/** Sends a draft and then removes it. It does nothing for a draft that is already gone. */
+/** Sends a submitted draft and then removes it. It does nothing for any other draft. */
 export type SendDraft = (draftId: string) => Promise<void>;
 
 const EXPENSE_FIELDS = ['type', 'amount', 'billDate', 'note', 'photoUrl'] as const;
@@ -29,11 +29,8 @@ function hasSameFields(expense: Expense, fields: CreateExpenseRequest): boolean 
 export function createDraftSender({ api, cache, drafts, photoUploader }: DraftSenderDependencies): SendDraft {
   const mutex = new Mutex();
 
-  async function writeExpense({ id, isEdit, values }: ExpenseDraft): Promise<Expense> {
-    const fields = createExpenseRequestSchema.parse({
-      ...values,
-      photoUrl: await photoUploader.uploadPhoto(id),
-    });
+  async function writeExpense({ id, isEdit, values, photoUrl }: ExpenseDraft): Promise<Expense> {
+    const fields = createExpenseRequestSchema.parse({ ...values, photoUrl });
     if (!isEdit) {
       const expense = await api.post('/expenses', expenseSchema, { ...fields, id });
       // The fields differ when an earlier response was lost and the driver changed the form afterwards.
@@ -42,12 +39,20 @@ export function createDraftSender({ api, cache, drafts, photoUploader }: DraftSe
     return api.patch(`/expenses/${id}`, expenseSchema, fields);
   }
 
+  // The driver can reopen the draft, and change or discard it, during each of these requests.
+  async function deliverDraft(draftId: string): Promise<void> {
+    await photoUploader.uploadPhoto(draftId);
+    const draft = drafts.findDraft(draftId);
+    if (draft?.stage !== 'submitted' || !draft.photoUrl) return;
+    await cache.storeExpense(draftId, await writeExpense(draft));
+    if (drafts.findDraft(draftId) === draft) await drafts.removeDraft(draftId);
+  }
+
   async function sendDraft(draftId: string): Promise<void> {
     const draft = drafts.findDraft(draftId);
-    if (!draft) return;
+    if (draft?.stage !== 'submitted') return;
     try {
-      await cache.storeExpense(draftId, await writeExpense(draft));
-      await drafts.removeDraft(draftId);
+      await deliverDraft(draftId);
     } catch (error) {
       const code = getRejection(error)?.code;
       if (code === 'media_not_found' && draft.photoUrl && draft.photoFileName) {

@@ -3,7 +3,13 @@ import { z } from 'zod';
 import type { LocalFile } from '../../adapters/types';
 import type { AccountContext } from '../accountContext';
 import { createPersistedStore, getStorageKey, type ReadonlyStore } from '../persistedStore';
-import { draftValuesSchema, getDefaultValues, getExpenseValues } from './draftValues';
+import {
+  type DraftValues,
+  draftValuesSchema,
+  getDefaultValues,
+  getExpenseValues,
+  hasSameValues,
+} from './draftValues';
 
 const draftSchema = z.object({
   /** Also the id of the expense, which makes sending the draft twice harmless. */
@@ -27,6 +33,8 @@ export interface DraftStore {
   /** Edits a submitted `source`, and prefills a new expense from any other. Resolves to the draft's id. */
   createDraft(today: string, source?: Expense): Promise<string>;
   updateDraft(draftId: string, getChanges: (draft: ExpenseDraft) => Partial<ExpenseDraft>): Promise<void>;
+  /** Stores the form's values. It recreates `openDraft` if a background send has removed it meanwhile. */
+  saveValues(openDraft: ExpenseDraft, values: DraftValues): Promise<void>;
   setPhoto(draftId: string, photo: LocalFile): Promise<void>;
   removeDraft(draftId: string): Promise<void>;
   removeUnchangedDraft(draftId: string): Promise<void>;
@@ -66,6 +74,12 @@ export function createDraftStore({ driverId, adapters }: AccountContext): DraftS
       await store.update((drafts) => (findDraft(draft.id) ? drafts : [draft, ...drafts]));
       return draft.id;
     },
+    saveValues: (openDraft, values) =>
+      store.update((drafts) => {
+        const draft = findDraft(openDraft.id) ?? { ...openDraft, photoFileName: null };
+        if (hasSameValues(draft.values, values)) return drafts;
+        return [{ ...draft, values, stage: 'changed' }, ...drafts.filter(({ id }) => id !== draft.id)];
+      }),
     async setPhoto(draftId, photo) {
       const previousFileName = findDraft(draftId)?.photoFileName;
       const photoFileName = `expense-photo-${createUuid()}.jpg`;

@@ -28,15 +28,21 @@ export function applySuggestion(
   suggestion: ExpenseSuggestion,
   today: string,
 ): DraftValues {
-  const result = { ...getDefaultValues(today), note: values.note };
+  const result = { ...values, sources: { ...values.sources } };
   for (const field of SUGGESTIBLE_FIELDS) {
-    if (values.sources[field] === 'driver') {
-      Object.assign(result, { [field]: values[field] });
-      result.sources[field] = 'driver';
-    } else if (suggestion[field] !== null) {
+    if (values.sources[field] === 'driver') continue;
+    if (suggestion[field] !== null) {
       Object.assign(result, { [field]: suggestion[field] });
       result.sources[field] = 'photo';
+    } else if (values.sources[field] === 'photo') {
+      Object.assign(result, { [field]: getDefaultValues(today)[field] });
+      result.sources[field] = undefined;
     }
   }
   return result;
+}
+
+/** Ignores `sources`, which also changes when a field only gets the focus. */
+export function hasSameValues(first: DraftValues, second: DraftValues): boolean {
+  return first.note === second.note && SUGGESTIBLE_FIELDS.every((field) => first[field] === second[field]);
 }

@@ -12,6 +12,7 @@ import {
   createPagedQueryOptions,
   type PagedData,
   type PagedQueryOptions,
+  prependPagedItem,
   replacePagedItem,
 } from '../pagedQuery';
 import { UNLISTED_RECORD_OPTIONS } from '../queryCache';
@@ -50,15 +51,9 @@ export function createExpenseCache({ api, queryCache }: AccountContext): Expense
         api.get(`/expenses/${expenseId}`, expenseSchema, { signal }).catch(ignoreNotFound),
     }),
     async storeExpense(expenseId, expense) {
-      queryCache.client.setQueryData<PagedData<Expense>>(LIST_KEY, (data) => {
-        const otherExpenses = replacePagedItem(data, expenseId, null);
-        const [firstPage, ...laterPages] = otherExpenses?.pages ?? [];
-        if (!otherExpenses || !firstPage || !expense) return otherExpenses;
-        return {
-          ...otherExpenses,
-          pages: [{ ...firstPage, items: [expense, ...firstPage.items] }, ...laterPages],
-        };
-      });
+      queryCache.client.setQueryData<PagedData<Expense>>(LIST_KEY, (data) =>
+        expense ? prependPagedItem(data, expense) : replacePagedItem(data, expenseId, null),
+      );
       refresh();
       await queryCache.save();
     },

@@ -24,6 +24,8 @@ export interface ExpenseService extends ServiceLifecycle {
   /** Uploads the draft's photo and asks the server what it shows. */
   fetchSuggestion(draftId: string): Promise<ExpenseSuggestion>;
   submitDraft(draftId: string, values: DraftValues): Promise<void>;
+  /** Sends each submitted draft whose form is closed. */
+  sendSubmittedDrafts(): Promise<void>;
   deleteExpense(expenseId: string): Promise<void>;
   markRead(expenseId: string): Promise<void>;
 }
@@ -40,17 +42,27 @@ export function createExpenseService(context: AccountContext): ExpenseService {
   let openDraftId: string | null = null;
   let isStarted = false;
 
+  /** An open form shows a rejection itself. */
+  async function sendAndReport(draftId: string): Promise<void> {
+    try {
+      await sendDraft(draftId);
+    } catch (error) {
+      const rejection = getRejection(error);
+      if (rejection && draftId !== openDraftId) {
+        await notices.addNotice({ id: draftId, title: 'A bill was not sent', message: rejection.message });
+      }
+      throw error;
+    }
+  }
+
   async function sendSubmittedDrafts(): Promise<void> {
-    for (const { id } of drafts.store.getState()) {
-      if (id === openDraftId || drafts.findDraft(id)?.stage !== 'submitted') continue;
+    for (const { id, stage } of drafts.store.getState()) {
+      if (id === openDraftId || stage !== 'submitted') continue;
       try {
-        await sendDraft(id);
+        await sendAndReport(id);
         retryTimer.reset();
       } catch (error) {
-        const rejection = getRejection(error);
-        if (rejection)
-          await notices.addNotice({ id, title: 'A bill was not sent', message: rejection.message });
-        else if (isStarted) return retryTimer.schedule();
+        if (isStarted && !getRejection(error)) return retryTimer.schedule();
       }
     }
   }
@@ -113,8 +125,9 @@ export function createExpenseService(context: AccountContext): ExpenseService {
     },
     async submitDraft(draftId, values) {
       await drafts.updateDraft(draftId, () => ({ values, stage: 'submitted' }));
-      await sendDraft(draftId);
+      await sendAndReport(draftId);
     },
+    sendSubmittedDrafts,
     async deleteExpense(expenseId) {
       // The expense is already gone when the response to an earlier attempt was lost.
       await api.delete(`/expenses/${expenseId}`).catch(ignoreNotFound).finally(cache.refresh);

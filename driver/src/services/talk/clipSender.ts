@@ -61,7 +61,11 @@ export function createClipSender(context: AccountContext, onSent: (clip: VoiceCl
     const result = await realtime.socket
       .timeout(REQUEST_TIMEOUT_MS)
       .emitWithAck('clip:send', { id, audioUrl: url, durationMs })
-      .catch(() => Promise.reject(createConnectionError()));
+      .catch(() => {
+        // After a change of network the socket is dead, but looks connected until its ping timeout.
+        realtime.socket.disconnect();
+        throw createConnectionError();
+      });
     if ('error' in result) throw new AppError('rejected', result.error.message, result.error);
     return result.clip;
   }

@@ -19,19 +19,24 @@ function createDutyNotification(dutyState: DutyState): NotificationContent {
 export async function startLocationUpdates(
   { appLifecycle, locationProvider, notifier }: Adapters,
   dutyState: DutyState,
+  access: LocationAccess,
 ): Promise<void> {
   // Android forbids starting a service from the background. The next activation adds it.
   if (!appLifecycle.isActive()) return locationProvider.startUpdates();
 
   const notification = createDutyNotification(dutyState);
-  try {
-    await notifier.showDutyNotification(notification);
-  } catch {
-    // A failed update leaves the notifier's service running, and only one service may run.
-    await notifier.removeDutyNotification().catch(() => undefined);
-    return locationProvider.startUpdates(appLifecycle.isActive() ? notification : undefined);
-  }
-  await locationProvider.startUpdates();
+  // Without the background permission, Android starts the task only in the location library's own service.
+  const hasNotifierService =
+    access === 'granted' &&
+    (await notifier.showDutyNotification(notification).then(
+      () => true,
+      () => false,
+    ));
+  if (hasNotifierService) return locationProvider.startUpdates();
+
+  // The notifier's service may still be running, and only one service may run.
+  await notifier.removeDutyNotification().catch(() => undefined);
+  await locationProvider.startUpdates(appLifecycle.isActive() ? notification : undefined);
 }
 
 export async function stopLocationUpdates({ locationProvider, notifier }: Adapters): Promise<void> {

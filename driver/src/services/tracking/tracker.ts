@@ -32,6 +32,7 @@ export interface Tracker extends Required<ServiceLifecycle> {
   reconcile(): Promise<void>;
   /** The body of the location task. It needs `restore` but not `start`, and never rejects. */
   handlePositions(positions: Position[]): Promise<void>;
+  uploadPoints(): Promise<void>;
 }
 
 const NO_PROBLEMS = {
@@ -86,7 +87,7 @@ export function createTracker(core: CoreServices): Tracker {
     const access = await locationProvider.getAccess();
     const isBatteryOptimizationEnabled = await notifier.isBatteryOptimizationEnabled().catch(() => false);
     store.setState({ access, isBatteryOptimizationEnabled });
-    if (canReadLocation(access)) await startLocationUpdates(adapters, getDutyState(session));
+    if (canReadLocation(access)) await startLocationUpdates(adapters, getDutyState(session), access);
     store.setState({ hasStartFailed: false });
   }
 
@@ -141,6 +142,7 @@ export function createTracker(core: CoreServices): Tracker {
     store,
     reconcile,
     handlePositions,
+    uploadPoints: uploader.uploadPoints,
     async restore() {
       await queue.restore();
       await sessionStore.restore();

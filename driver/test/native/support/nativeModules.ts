@@ -16,6 +16,9 @@ jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Ma
 export const nativeNotifee = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
+  cancelAllNotificationsWithIds: jest.fn(async () => {}),
+  cancelDisplayedNotifications: jest.fn(async () => {}),
+  cancelNotification: jest.fn(async () => {}),
   createChannel: jest.fn(async (_channel: object) => {}),
   displayNotification: jest.fn(async (_notification: Notification) => {}),
   getInitialNotification: jest.fn(async (): Promise<Partial<InitialNotification> | null> => null),

@@ -3,6 +3,7 @@ import type { Adapters } from '../../../src/adapters';
 import { createFakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeAudioPlayer } from './createFakeAudioPlayer';
 import { createFakeAudioRecorder } from './createFakeAudioRecorder';
+import { createFakeBackgroundScheduler } from './createFakeBackgroundScheduler';
 import { createFakeCamera } from './createFakeCamera';
 import { createFakeDatePicker } from './createFakeDatePicker';
 import { createFakeFileStore } from './createFakeFileStore';
@@ -28,6 +29,7 @@ export function createFakeAdapters() {
     appLifecycle: createFakeAppLifecycle(),
     audioPlayer: createFakeAudioPlayer(),
     audioRecorder: createFakeAudioRecorder(fileStore),
+    backgroundScheduler: createFakeBackgroundScheduler(),
     camera: createFakeCamera(fileStore),
     createUuid: (): string => randomUUID(),
     DatePicker: createFakeDatePicker(),

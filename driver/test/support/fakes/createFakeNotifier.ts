@@ -7,6 +7,7 @@ export interface TripNotification extends NotificationContent {
 
 interface NotifierState {
   dutyNotification: NotificationContent | null;
+  reminder: NotificationContent | null;
   tripNotifications: TripNotification[];
   wasPermissionRequested: boolean;
   isBatteryOptimizationEnabled: boolean;
@@ -15,6 +16,7 @@ interface NotifierState {
 export function createFakeNotifier() {
   const store = createStore<NotifierState>(() => ({
     dutyNotification: null,
+    reminder: null,
     tripNotifications: [],
     wasPermissionRequested: false,
     isBatteryOptimizationEnabled: false,
@@ -35,6 +37,8 @@ export function createFakeNotifier() {
     removeDutyNotification: async () => store.setState({ dutyNotification: null }),
     showTripNotification: async (tripId, content) =>
       store.setState({ tripNotifications: [...getOtherNotifications(tripId), { tripId, ...content }] }),
+    setReminder: async (reminder) => store.setState({ reminder }),
+    clearNotifications: async () => store.setState({ reminder: null, tripNotifications: [] }),
     subscribeToTripPresses(listener) {
       pressListeners.add(listener);
       undeliveredTripIds.splice(0).forEach((tripId) => listener(tripId));
@@ -51,6 +55,7 @@ export function createFakeNotifier() {
     ...adapter,
     store,
     getDutyNotification: () => store.getState().dutyNotification,
+    getReminder: () => store.getState().reminder,
     getTripNotifications: () => store.getState().tripNotifications,
     wasPermissionRequested: () => store.getState().wasPermissionRequested,
     pressTripNotification(tripId: string) {
