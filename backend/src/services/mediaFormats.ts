@@ -1,5 +1,6 @@
 import { MAX_CLIP_DURATION_MS, MAX_IMAGE_PIXEL_COUNT, validateClipDuration } from '@amberlane/contracts';
 import { type IFormat, parseBuffer } from 'music-metadata';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ServiceError } from './serviceError';
 
@@ -11,6 +12,8 @@ const MAX_ENCODER_PADDING_MS = 1000;
 
 // Each upload is decoded once, so libvips' operation cache would only hold memory.
 sharp.cache(false);
+// Bounds the memory of a burst of photos, and leaves libuv threads free for the file I/O of voice clips.
+const limitConcurrency = pLimit(2);
 
 export interface MediaContent {
   content: Buffer;
@@ -35,12 +38,12 @@ export async function normalizePhoto(upload: Buffer): Promise<MediaContent> {
   if (!PHOTO_FORMATS.has(format)) rejectImage();
   if (width * height > MAX_IMAGE_PIXEL_COUNT) throw new ServiceError('image_too_large', { field: 'file' });
 
-  const content = await image
+  image
     .resize(MAX_PHOTO_SIDE_PX, MAX_PHOTO_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer()
-    .catch(rejectImage);
+    // Optimized Huffman tables need the whole image in memory, and save only a few percent.
+    .jpeg({ quality: JPEG_QUALITY, optimizeCoding: false });
+  const content = await limitConcurrency(() => image.toBuffer()).catch(rejectImage);
   return { content, contentType: 'image/jpeg' };
 }
 
