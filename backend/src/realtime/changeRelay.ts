@@ -11,10 +11,12 @@ import { type AccountSocket, DISPATCHER_ROOM, type SocketServer } from './socket
 /** Turns database changes into events for this process's sockets. Calls must not overlap. */
 export class ChangeRelay {
   private members: ChannelMember[] = [];
+  private isPresenceQueued = false;
 
   constructor(
     private readonly dependencies: Dependencies,
     private readonly io: SocketServer,
+    private readonly enqueueTask: (task: () => Promise<void>) => void,
   ) {}
 
   async initializeSocket(socket: AccountSocket): Promise<void> {
@@ -27,12 +29,12 @@ export class ChangeRelay {
     switch (change.entity) {
       case 'account':
         await this.disconnectRevokedSockets(change.id);
-        await this.emitPresence();
+        this.enqueuePresence();
         break;
       case 'session':
         if (change.hasEnded)
           this.io.to([change.driverId, DISPATCHER_ROOM]).emit('duty:ended', { sessionId: change.id });
-        await this.emitPresence();
+        this.enqueuePresence();
         break;
       case 'trip':
         this.io
@@ -46,7 +48,7 @@ export class ChangeRelay {
         await this.emitVoiceClip(change.id);
         break;
       case 'office_presence':
-        await this.emitPresence();
+        this.enqueuePresence();
         break;
     }
   }
@@ -56,6 +58,16 @@ export class ChangeRelay {
       const account = await findAccountByToken(this.dependencies, socket.data.token);
       if (!account) socket.disconnect(true);
     }
+  }
+
+  /** Reads the member list once for a burst of changes, such as at the start of a shift. */
+  private enqueuePresence(): void {
+    if (this.isPresenceQueued) return;
+    this.isPresenceQueued = true;
+    this.enqueueTask(() => {
+      this.isPresenceQueued = false;
+      return this.emitPresence();
+    });
   }
 
   /** Emits to every socket if the list has changed, and otherwise only to `newSocket`. */

@@ -27,7 +27,7 @@ export async function attachRealtime(
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     ...socketOptions,
   });
-  const relay = new ChangeRelay(dependencies, io);
+  const relay = new ChangeRelay(dependencies, io, enqueueTask);
   // One task at a time, so that events are emitted in commit order.
   const taskQueue = pLimit(1);
 
