@@ -5,6 +5,11 @@ export function formatNumber(value: number | string): string {
   return String(value).replace(/\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
+/** Rounds a monthly figure to at most one decimal place. */
+export function formatFigure(value: number): string {
+  return formatNumber(Number(value.toFixed(1)));
+}
+
 export function formatKilometres(distanceKm: number): string {
   return `${formatNumber(distanceKm)} km`;
 }
@@ -57,6 +62,12 @@ export function formatRelativeDate(date: string, today: string): string {
   if (dayOffset === 1) return 'Tomorrow';
   if (dayOffset === -1) return 'Yesterday';
   return formatWeekdayDate(date);
+}
+
+/** Returns the end of a sentence that starts with a document's name. */
+export function formatExpiry(remainingDayCount: number): string {
+  if (remainingDayCount < 0) return 'has expired';
+  return remainingDayCount === 0 ? 'expires today' : `expires in ${formatCount(remainingDayCount, 'day')}`;
 }
 
 export function getFirstName(fullName: string): string {

@@ -1,4 +1,4 @@
-import { formatCount, formatDuration, type LocationPoint, MINUTE_MS } from '@amberlane/contracts';
+import { formatDuration, type LocationPoint, MINUTE_MS } from '@amberlane/contracts';
 import { STALE_POSITION_AGE_MS } from '@amberlane/contracts/admin';
 
 export function describePositionAge(
@@ -9,9 +9,4 @@ export function describePositionAge(
   const ageMs = nowMs - Date.parse(position.recordedAt);
   if (ageMs > STALE_POSITION_AGE_MS) return { text: `no signal for ${formatDuration(ageMs)}`, isStale: true };
   return { text: ageMs < MINUTE_MS ? 'seen just now' : `seen ${formatDuration(ageMs)} ago`, isStale: false };
-}
-
-export function formatExpiry(remainingDayCount: number): string {
-  if (remainingDayCount < 0) return 'has expired';
-  return remainingDayCount === 0 ? 'expires today' : `expires in ${formatCount(remainingDayCount, 'day')}`;
 }

@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPE_LABELS, getDocumentValidity } from '@amberlane/contracts';
+import { DOCUMENT_TYPE_LABELS, formatExpiry, getDocumentValidity } from '@amberlane/contracts';
 import type { AdminDriver } from '@amberlane/contracts/admin';
 import { Plus, Users } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -13,7 +13,6 @@ import { type Column, Table } from '../../components/Table';
 import { useClock } from '../../hooks/useClock';
 import { useDrivers } from '../../hooks/useDrivers';
 import { useVehicles } from '../../hooks/useVehicles';
-import { formatExpiry } from '../../utils/statusText';
 import { DriverChip } from './DriverChip';
 import { DriverDialog } from './DriverDialog';
 

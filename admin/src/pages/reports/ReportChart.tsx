@@ -1,9 +1,10 @@
+import { formatFigure } from '@amberlane/contracts';
 import type { DriverReport } from '@amberlane/contracts/admin';
 import { type ReactElement, useState } from 'react';
 import { Bar, BarChart, LabelList, XAxis, YAxis, type YAxisTickContentProps } from 'recharts';
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { formatMetric, type Metric, METRIC_LABELS } from './metrics';
+import { type Metric, METRIC_LABELS } from './metrics';
 
 const ROW_HEIGHT = 44;
 const NAME_WIDTH = 130;
@@ -62,7 +63,7 @@ export function ReportChart({ reports }: { reports: DriverReport[] }): ReactElem
               position="right"
               style={{ fill: 'currentColor' }}
               offset={10}
-              formatter={(value) => formatMetric(Number(value))}
+              formatter={(value) => formatFigure(Number(value))}
             />
           </Bar>
         </BarChart>

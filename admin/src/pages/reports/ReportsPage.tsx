@@ -1,4 +1,11 @@
-import { addMonths, formatMoney, formatMonth, getLocalMonth, monthSchema } from '@amberlane/contracts';
+import {
+  addMonths,
+  formatFigure,
+  formatMoney,
+  formatMonth,
+  getLocalMonth,
+  monthSchema,
+} from '@amberlane/contracts';
 import type { DriverReport } from '@amberlane/contracts/admin';
 import { ChartColumn, ChevronLeft, ChevronRight, Download } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -12,7 +19,7 @@ import { useSalon } from '../../hooks/useAccount';
 import { useClock } from '../../hooks/useClock';
 import { useCsvExport, useReports } from '../../hooks/useReports';
 import { useSearchParam } from '../../hooks/useSearchParam';
-import { formatMetric, type Metric, METRIC_LABELS, METRICS } from './metrics';
+import { type Metric, METRIC_LABELS, METRICS } from './metrics';
 import { ReportChart } from './ReportChart';
 
 function MonthReport({ reports }: { reports: DriverReport[] }): ReactElement {
@@ -31,7 +38,7 @@ function MonthReport({ reports }: { reports: DriverReport[] }): ReactElement {
   }
 
   const totals = [
-    ...METRICS.map((metric) => [METRIC_LABELS[metric], formatMetric(getTotal(metric))]),
+    ...METRICS.map((metric) => [METRIC_LABELS[metric], formatFigure(getTotal(metric))]),
     ['Approved bills', formatMoney(getTotal('approvedTotal').toFixed(2), currency)],
   ];
   const columns: Column<DriverReport>[] = [
@@ -50,7 +57,7 @@ function MonthReport({ reports }: { reports: DriverReport[] }): ReactElement {
     ...METRICS.map((metric): Column<DriverReport> => ({
       header: METRIC_LABELS[metric],
       className: 'numeric-cell',
-      renderCell: (report) => formatMetric(report[metric]),
+      renderCell: (report) => formatFigure(report[metric]),
     })),
     {
       header: 'Approved bills',

@@ -2,6 +2,7 @@ import {
   DOCUMENT_TYPE_LABELS,
   formatCount,
   formatDuration,
+  formatExpiry,
   getDocumentValidity,
   getFirstName,
 } from '@amberlane/contracts';
@@ -13,7 +14,6 @@ import { Button } from '../../components/Button';
 import { DialogButton } from '../../components/DialogButton';
 import { Notice } from '../../components/Notice';
 import { useClock } from '../../hooks/useClock';
-import { formatExpiry } from '../../utils/statusText';
 import { DocumentDialog } from '../drivers/DocumentDialog';
 import { ReassignDialog } from '../trips/ReassignDialog';
 import { EditTripDialog } from '../trips/TripDialog';
