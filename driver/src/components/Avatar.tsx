@@ -7,7 +7,6 @@ import { Text } from './Text';
 import { ToneView } from './ToneView';
 
 const SIZES = {
-  small: { sizeClass: 'size-9', textVariant: 'captionStrong', iconSize: 18 },
   medium: { sizeClass: 'size-12', textVariant: 'row', iconSize: 22 },
   large: { sizeClass: 'size-16', textVariant: 'subtitle', iconSize: 28 },
 } as const;

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { type Tone, TONES } from '../constants/tokens';
+import { useColors } from '../context/ThemeContext';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { ToneView } from './ToneView';
 
@@ -30,13 +32,18 @@ export function Banner({
   onDismiss,
   onPress,
 }: BannerProps): ReactElement {
+  const colors = useColors();
   const color = TONES[tone].foreground;
 
+  const isProblem = tone === 'error' || tone === 'warning';
   const content = (
-    <ToneView tone={tone} aria-live="polite" className="min-h-target flex-row items-center rounded-control">
+    <ToneView tone={tone} className="min-h-target flex-row items-center rounded-control">
       <View className="flex-1 flex-row gap-2.5 py-3 pl-4 pr-3">
         <Icon name={icon} color={color} />
-        <View className="flex-1 flex-row flex-wrap gap-x-2">
+        <LiveRegion
+          announcement={isProblem ? title : undefined}
+          className="flex-1 flex-row flex-wrap gap-x-2"
+        >
           {title ? (
             <Text variant="noticeStrong" color={color} className="shrink">
               {title}
@@ -52,7 +59,7 @@ export function Banner({
               {detail}
             </Text>
           ) : null}
-        </View>
+        </LiveRegion>
       </View>
       {action && (
         <Pressable
@@ -60,8 +67,8 @@ export function Banner({
           onPress={() => action.onPress()}
           className="min-h-target justify-center pr-2 active:opacity-70"
         >
-          <View className="rounded-full bg-surface px-3.5 py-2">
-            <Text variant="captionStrong" color={color}>
+          <View className="rounded-full px-3.5 py-2" style={{ backgroundColor: colors[color] }}>
+            <Text variant="captionStrong" color={TONES[tone].background}>
               {action.label}
             </Text>
           </View>

@@ -5,6 +5,7 @@ import type { ColorName } from '../constants/tokens';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
+import { type DoubleTapGuardProps, useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface ButtonAppearance {
   backgroundClass: string;
@@ -22,21 +23,17 @@ const VARIANTS = {
 
 const DISABLED_APPEARANCE: ButtonAppearance = { backgroundClass: 'bg-disabled', color: 'muted' };
 
-export type ButtonVariant = keyof typeof VARIANTS;
-
-export interface ButtonProps {
+export interface ButtonProps extends DoubleTapGuardProps {
   label: string;
   onPress(): void;
-  variant?: ButtonVariant;
+  variant?: keyof typeof VARIANTS;
   icon?: IconName;
   /** A pill of the minimum touch height, for use inside cards and over photos. */
   isCompact?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
-  /** Use it only when the screen already shows the reason; otherwise pass `disabledReason`. */
+  /** Unless the screen already shows the reason, put a DisabledReason above the button. */
   isDisabled?: boolean;
-  /** Disables the button and is displayed above it. */
-  disabledReason?: string | null;
   /** Layout classes for the outer view, such as `flex-1`. */
   className?: string;
 }
@@ -49,20 +46,19 @@ export function Button({
   isCompact = false,
   isLoading = false,
   isDisabled = false,
-  disabledReason,
+  hasDoubleTapGuard,
   className,
 }: ButtonProps): ReactElement {
-  const isUnavailable = isDisabled || Boolean(disabledReason);
-  const { backgroundClass, color } = isUnavailable ? DISABLED_APPEARANCE : VARIANTS[variant];
+  const isGuarded = useDoubleTapGuard(hasDoubleTapGuard);
+  const { backgroundClass, color } = isDisabled ? DISABLED_APPEARANCE : VARIANTS[variant];
 
   return (
-    <View className={clsx('gap-2', className)}>
-      {disabledReason ? <DisabledReason reason={disabledReason} /> : null}
+    <View className={className}>
       <Pressable
         role="button"
         aria-label={label}
         aria-busy={isLoading}
-        disabled={isUnavailable || isLoading}
+        disabled={isDisabled || isLoading || isGuarded}
         onPress={() => onPress()}
         className={clsx(
           'flex-row items-center justify-center gap-2 py-1 active:opacity-70',
@@ -76,18 +72,6 @@ export function Button({
           {label}
         </Text>
       </Pressable>
-    </View>
-  );
-}
-
-/** Explains a disabled action. Use it directly above a row of buttons that share one reason. */
-export function DisabledReason({ reason }: { reason: string }): ReactElement {
-  return (
-    <View className="flex-row items-center justify-center gap-1.5">
-      <Icon name="information-circle" size={16} color="muted" />
-      <Text variant="captionStrong" color="muted" className="shrink">
-        {reason}
-      </Text>
     </View>
   );
 }

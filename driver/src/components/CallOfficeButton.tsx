@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useSalon } from '../hooks/useProfile';
 import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
+import type { DoubleTapGuardProps } from './useDoubleTapGuard';
 import { useOpenLink } from './useOpenLink';
 
 export function useCallOffice(officePhone: string): () => void {
@@ -11,7 +12,9 @@ export function useCallOffice(officePhone: string): () => void {
   );
 }
 
-type CallOfficeButtonProps = Partial<Pick<ButtonProps, 'label' | 'variant' | 'className'>>;
+type CallOfficeButtonProps = Partial<
+  Pick<ButtonProps, 'label' | 'variant' | 'hasDoubleTapGuard' | 'className'>
+>;
 
 export function CallOfficeButton({
   label = 'Call office',
@@ -21,7 +24,7 @@ export function CallOfficeButton({
   return <Button icon="call" label={label} onPress={callOffice} {...buttonProps} />;
 }
 
-export function CallOfficeIconButton(): ReactElement {
+export function CallOfficeIconButton(props: DoubleTapGuardProps): ReactElement {
   const callOffice = useCallOffice(useSalon().officePhone);
-  return <IconButton icon="call-outline" label="Call the office" onPress={callOffice} />;
+  return <IconButton icon="call-outline" label="Call the office" onPress={callOffice} {...props} />;
 }

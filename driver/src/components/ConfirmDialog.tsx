@@ -9,11 +9,11 @@ import { Text } from './Text';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
-  icon?: IconName;
+  icon: IconName;
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  cancelLabel: string;
   isDestructive?: boolean;
   /** Shows a spinner on the confirm button and prevents dismissal. */
   isLoading?: boolean;
@@ -24,11 +24,11 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog({
   isVisible,
-  icon = 'help-circle',
+  icon,
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   isDestructive = false,
   isLoading = false,
   onConfirm,
@@ -53,6 +53,7 @@ export function ConfirmDialog({
                 <Button
                   label={confirmLabel}
                   variant={isDestructive ? 'danger' : 'primary'}
+                  hasDoubleTapGuard
                   isLoading={isLoading}
                   onPress={onConfirm}
                 />

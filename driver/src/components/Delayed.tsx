@@ -1,13 +1,9 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useHasElapsed } from './useHasElapsed';
 
 const DELAY_MS = 2000;
 
 /** Renders a progress indicator only once the wait is noticeable, so that a fast call causes no flash. */
 export function Delayed({ children }: PropsWithChildren): ReactNode {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isVisible ? children : null;
+  return useHasElapsed(DELAY_MS) ? children : null;
 }

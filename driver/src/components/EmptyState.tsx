@@ -42,7 +42,7 @@ export function EmptyState({
           <Icon name={icon} size={isShortScreen ? 32 : 40} color={TONES[tone].foreground} />
         </ToneView>
       </View>
-      <View className="w-full gap-1.5">
+      <View className="w-full max-w-72 gap-1.5">
         <Text role="heading" variant="heading" className="text-center">
           {title}
         </Text>

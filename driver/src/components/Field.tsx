@@ -1,14 +1,25 @@
 import { clsx } from 'clsx';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
+import { useScrollToView } from './useScrollToView';
 
 export interface FieldProps {
   label: string;
   /** Displayed at the end of the label row, such as a StatusChip. */
   labelAccessory?: ReactNode;
   error?: string;
+  /** Each new value scrolls the field into view. */
+  scrollRequestId?: number;
 }
 
 /** The label above and the inline error below any input. */
@@ -16,10 +27,17 @@ export function Field({
   label,
   labelAccessory,
   error,
+  scrollRequestId,
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
+  const containerRef = useRef<View>(null);
+  const scrollToView = useEffectEvent(useScrollToView());
+  useEffect(() => {
+    if (scrollRequestId !== undefined) scrollToView(containerRef);
+  }, [scrollRequestId]);
+
   return (
-    <View className="gap-1.5">
+    <View ref={containerRef} className="gap-1.5">
       <View className="min-h-[26px] flex-row items-center justify-between gap-3">
         <Text variant="label" color="muted">
           {label}
@@ -32,14 +50,14 @@ export function Field({
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactElement {
+function FieldError({ message }: { message: string }): ReactElement {
   return (
-    <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5">
+    <LiveRegion accessible role="alert" announcement={message} className="flex-row gap-1.5">
       <Icon name="alert-circle" size={17} color="error" />
       <Text variant="captionStrong" color="error" className="flex-1">
         {message}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }
 

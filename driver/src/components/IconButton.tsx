@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { type DoubleTapGuardProps, useDoubleTapGuard } from './useDoubleTapGuard';
 
 const VARIANTS = {
   outlined: { backgroundClass: 'border border-border bg-surface', color: 'text' },
@@ -10,7 +11,7 @@ const VARIANTS = {
   plain: { backgroundClass: 'bg-transparent', color: 'text' },
 } as const;
 
-interface IconButtonProps {
+interface IconButtonProps extends DoubleTapGuardProps {
   icon: IconName;
   /** Read by screen readers only. */
   label: string;
@@ -25,13 +26,15 @@ export function IconButton({
   onPress,
   variant = 'outlined',
   isDisabled = false,
+  hasDoubleTapGuard,
 }: IconButtonProps): ReactElement {
+  const isGuarded = useDoubleTapGuard(hasDoubleTapGuard);
   const { backgroundClass, color } = VARIANTS[variant];
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={isDisabled}
+      disabled={isDisabled || isGuarded}
       onPress={() => onPress()}
       className={clsx(
         'size-target items-center justify-center rounded-full active:opacity-70',

@@ -53,7 +53,7 @@ export function PagedList<Item extends { id: string }>({
       refreshControl={refreshControl}
       // After a failure only the footer's button retries, so an offline list does not request in a loop.
       onEndReached={resource.error ? undefined : () => resource.fetchNextPage()}
-      ListHeaderComponent={header}
+      ListHeaderComponent={header && <View className="gap-3">{header}</View>}
       ListEmptyComponent={
         <ResourceView resource={resource} skeleton={skeleton} errorTitle={errorTitle}>
           {() => emptyState}

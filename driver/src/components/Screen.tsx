@@ -2,21 +2,12 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { StatusBar } from 'expo-status-bar';
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  type ReactElement,
-  type Ref,
-  useContext,
-} from 'react';
+import { type PropsWithChildren, type ReactElement, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope, useScheme } from '../context/ThemeContext';
 import { useRefreshControl } from './useRefreshControl';
-
-/** An element that every Screen below the provider displays above its header. */
-export const ScreenAccessoryContext = createContext<ReactNode>(null);
+import { ScrollToViewContext, useScrollContainer } from './useScrollToView';
 
 interface ScreenProps extends PropsWithChildren {
   /** Uses the dark palette regardless of the system setting. */
@@ -36,7 +27,6 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const inheritedScheme = useScheme();
   const insets = useSafeAreaInsets();
-  const accessory = useContext(ScreenAccessoryContext);
   // The tab bar covers the bottom inset itself.
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
   const safeAreaStyle = { paddingTop: insets.top, paddingBottom: isTabScreen ? 0 : insets.bottom };
@@ -46,16 +36,10 @@ export function Screen({
       <FocusedStatusBar />
       <View className="flex-1 overflow-hidden bg-background" style={isFullBleed ? undefined : safeAreaStyle}>
         {hasCircle && <View className="absolute -right-24 -top-32 size-72 rounded-full bg-decoration" />}
-        {!isFullBleed && accessory}
         {/* Android needs `behavior` too, because an edge-to-edge window is not resized for the keyboard. */}
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           {children}
         </KeyboardAvoidingView>
-        {isFullBleed && (
-          <View className="absolute inset-x-14" style={{ top: insets.top }}>
-            {accessory}
-          </View>
-        )}
       </View>
     </ThemeScope>
   );
@@ -71,7 +55,6 @@ function FocusedStatusBar(): ReactElement | null {
 export const SCREEN_CONTENT_CLASS = 'grow gap-3 px-gutter pb-4';
 
 interface ScreenBodyProps extends PropsWithChildren {
-  ref?: Ref<ScrollView>;
   /** Enables pull to refresh. */
   onRefresh?(): Promise<unknown>;
   /** Alignment classes for the content, such as `justify-center`. */
@@ -79,18 +62,22 @@ interface ScreenBodyProps extends PropsWithChildren {
 }
 
 /** Scrollable content with the standard gutter and gap. It fills the available height. */
-export function ScreenBody({ ref, onRefresh, className, children }: ScreenBodyProps): ReactElement {
+export function ScreenBody({ onRefresh, className, children }: ScreenBodyProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const { scrollViewRef, contentRef, scrollToView, handleLayout } = useScrollContainer();
   return (
     <ScrollView
-      ref={ref}
+      ref={scrollViewRef}
       // Lets a hardware keyboard scroll content that contains no control.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerClassName={clsx(SCREEN_CONTENT_CLASS, className)}
+      onLayout={handleLayout}
+      contentContainerClassName="grow"
     >
-      {children}
+      <View ref={contentRef} className={clsx(SCREEN_CONTENT_CLASS, className)}>
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
     </ScrollView>
   );
 }

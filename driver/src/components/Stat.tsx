@@ -6,7 +6,7 @@ import { Text } from './Text';
 interface StatProps {
   value: string;
   label: string;
-  variant?: 'heading' | 'title';
+  variant?: 'heading' | 'subtitle';
   color?: ColorName;
 }
 

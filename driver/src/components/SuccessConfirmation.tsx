@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '../constants/tokens';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 
 const CONFIRMATION_DURATION_MS = 1600;
@@ -48,14 +49,14 @@ export function SuccessConfirmation({ title, message, onDone }: SuccessConfirmat
       className="flex-1 items-center justify-center gap-6 px-8"
     >
       <SuccessMark />
-      <View aria-live="assertive" className="w-full gap-2">
+      <LiveRegion announcement={title} className="w-full gap-2">
         <Text variant="title" className="text-center">
           {title}
         </Text>
         <Text color="muted" className="text-center">
           {message}
         </Text>
-      </View>
+      </LiveRegion>
     </Pressable>
   );
 }

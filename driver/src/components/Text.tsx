@@ -3,14 +3,14 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type ColorName, type TextVariant, TYPOGRAPHY } from '../constants/tokens';
 import { useColors } from '../context/ThemeContext';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
 }
 
 /** Titles and figures are already large, so the system text size enlarges them less. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.title.fontSize ? 1.1 : 1.5;
+  return TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.subtitle.fontSize ? 1.1 : 1.5;
 }
 
 /** `variant` and `color` set the typography. Use `className` for layout only. */

@@ -1,10 +1,12 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { clsx } from 'clsx';
+import { type ReactElement, type ReactNode, type Ref, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { TYPOGRAPHY } from '../constants/tokens';
 import { useColors, useScheme } from '../context/ThemeContext';
 import { Field, type FieldProps, getInputBoxClass } from './Field';
 import { Icon, type IconName } from './Icon';
 import { getMaxFontScale, Text } from './Text';
+import { useScrollToView } from './useScrollToView';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'className'> {
   ref?: Ref<TextInput>;
@@ -20,6 +22,7 @@ export function TextField({
   label,
   labelAccessory,
   error,
+  scrollRequestId,
   icon,
   prefix,
   trailing,
@@ -30,13 +33,15 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const scheme = useScheme();
+  const scrollToView = useScrollToView();
+  const boxRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   // lineHeight is omitted because it shifts the text of a single-line input on iOS.
   const { fontFamily, fontSize } = TYPOGRAPHY[textVariant];
 
   return (
-    <Field label={label} labelAccessory={labelAccessory} error={error}>
-      <View className={getInputBoxClass({ hasError: Boolean(error), isFocused })}>
+    <Field label={label} labelAccessory={labelAccessory} error={error} scrollRequestId={scrollRequestId}>
+      <View ref={boxRef} className={getInputBoxClass({ hasError: Boolean(error), isFocused })}>
         {icon && <Icon name={icon} />}
         {prefix ? (
           <Text variant="row" color="muted">
@@ -51,13 +56,15 @@ export function TextField({
           cursorColor={colors.accent}
           onFocus={(event) => {
             setIsFocused(true);
+            scrollToView(boxRef);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className="min-w-0 flex-1 self-stretch py-3.5"
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={clsx('min-w-0 flex-1 self-stretch py-3.5', inputProps.multiline && 'min-h-[88px]')}
           style={{ fontFamily, fontSize, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 }}
           {...inputProps}
         />

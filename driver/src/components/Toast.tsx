@@ -8,10 +8,17 @@ import {
 } from 'react';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADII, SPACING } from '../constants/tokens';
+import { BRAND_COLORS, RADII, SPACING } from '../constants/tokens';
 import { ThemeScope, useScheme } from '../context/ThemeContext';
 
 const TOAST_DURATION_MS = 4000;
+const TOAST_STYLE = {
+  marginHorizontal: SPACING.gutter,
+  marginTop: 6,
+  borderRadius: RADII.card,
+  borderWidth: 2,
+  borderColor: BRAND_COLORS.gold,
+};
 
 type ShowToast = (message: string) => void;
 
@@ -42,9 +49,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
         visible={toast.isVisible}
         duration={TOAST_DURATION_MS}
         onDismiss={() => setToast((current) => ({ ...current, isVisible: false }))}
-        // Below the header, because every screen has its main action at the bottom.
-        wrapperStyle={{ top: insets.top + SPACING.header }}
-        style={{ marginHorizontal: SPACING.gutter, borderRadius: RADII.control }}
+        // It covers the header, which leaves the content and the main action visible, and passes presses on.
+        pointerEvents="none"
+        wrapperStyle={{ top: insets.top }}
+        style={TOAST_STYLE}
       >
         {toast.message}
       </Snackbar>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { LocationAccess } from '../adapters/locationProvider';
 import type { IconName } from '../components/Icon';
-import { useOpenAppSettings } from '../components/PermissionDeniedState';
+import { useOpenAppSettings } from '../components/OpenSettingsButton';
 import { useOpenLink } from '../components/useOpenLink';
 import { useAdapters } from '../context/ServicesContext';
 import { useSystemSetting } from './usePermission';

@@ -1,9 +1,10 @@
-import type { ChannelMember, VoiceClip } from '@amberlane/contracts';
+import { type ChannelMember, getFirstName, type VoiceClip } from '@amberlane/contracts';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useAccount } from '../context/ServicesContext';
 import type { SendStatus, UnsentClip } from '../services/talk/clipSender';
 import { type Resource, toResource } from './resource';
+import { useDriver } from './useProfile';
 import { useIsOffline } from './useSyncStatus';
 
 export function useIsChannelConnected(): boolean {
@@ -69,4 +70,9 @@ export function useClipSending(clip: UnsentClip): ClipSending {
     retrySend: () => sender.sendClip(clip),
     discardClip: () => sender.removeClip(clip.id),
   };
+}
+
+export function useSpeakerName(clip: VoiceClip): string {
+  if (clip.senderId === useDriver().id) return 'You';
+  return clip.senderRole === 'dispatcher' ? 'Office' : getFirstName(clip.senderName);
 }

@@ -62,6 +62,12 @@ export function useTrip(tripId: string): Resource<Trip | null> {
   return toResource(isListed ? listQuery : detailQuery, trip ?? detailQuery.data);
 }
 
+export function useTripInProgress(): Trip | undefined {
+  return useStore(useAccount().trips.store, (cachedTrips) =>
+    cachedTrips.find(({ status }) => status === 'in_progress'),
+  );
+}
+
 /** Resolves to whether the code matched, without waiting for the network. */
 export function useSubmitCode(): UseMutationResult<boolean, Error, CodeSubmission> {
   const { trips } = useAccount();

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
-import { ScreenAccessoryContext } from '../components/Screen';
 import { createNavigationTheme } from '../constants/themes';
 import { AccountProvider, useAdapters } from '../context/ServicesContext';
 import { useScheme } from '../context/ThemeContext';
@@ -15,7 +14,6 @@ import { EndDutyScreen } from '../screens/duty/EndDutyScreen';
 import { StartDutyScreen } from '../screens/duty/StartDutyScreen';
 import { ExpenseDetailScreen } from '../screens/expenses/ExpenseDetailScreen';
 import { ScanExpenseScreen } from '../screens/expenses/ScanExpenseScreen';
-import { SpeakerBar } from '../screens/talk/SpeakerBar';
 import { TripCodeScreen } from '../screens/trips/TripCodeScreen';
 import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
 import { TabNavigator } from './TabNavigator';
@@ -50,18 +48,16 @@ export function RootNavigator(): ReactElement | null {
     <AccountProvider key={auth.account.driverId} account={auth.account}>
       {/* Portal content sees only the contexts above its host, so this host gives it the account. */}
       <Portal.Host>
-        <ScreenAccessoryContext value={<SpeakerBar />}>
-          <RootStack>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="StartDuty" component={StartDutyScreen} />
-            <Stack.Screen name="EndDuty" component={EndDutyScreen} />
-            <Stack.Screen name="DutySummary" component={DutySummaryScreen} />
-            <Stack.Screen name="TripDetail" component={TripDetailScreen} />
-            <Stack.Screen name="TripCode" component={TripCodeScreen} />
-            <Stack.Screen name="ScanExpense" component={ScanExpenseScreen} />
-            <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
-          </RootStack>
-        </ScreenAccessoryContext>
+        <RootStack>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="StartDuty" component={StartDutyScreen} />
+          <Stack.Screen name="EndDuty" component={EndDutyScreen} />
+          <Stack.Screen name="DutySummary" component={DutySummaryScreen} />
+          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+          <Stack.Screen name="TripCode" component={TripCodeScreen} />
+          <Stack.Screen name="ScanExpense" component={ScanExpenseScreen} />
+          <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
+        </RootStack>
       </Portal.Host>
     </AccountProvider>
   );

@@ -1,9 +1,9 @@
 /** @jest-environment ./test/support/screenEnvironment.mjs */
-import { addDays, HOUR_MS } from '@amberlane/contracts';
+import { addDays, HOUR_MS, MAX_CODE_ATTEMPT_COUNT } from '@amberlane/contracts';
 import { describe, expect, it, jest } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { getSalonToday } from '../../../backend/test/support/testSalon';
-import { pressButton, pressDigits, renderApp, server } from '../support/renderApp';
+import { openTab, pressButton, pressDigits, renderApp, server } from '../support/renderApp';
 
 describe('duty panel', () => {
   it('offers Start duty while off duty', async () => {
@@ -40,6 +40,17 @@ describe('duty panel', () => {
     expect(await screen.findByText('Finish your current trip first.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Break' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'End duty' })).toBeDisabled();
+  });
+
+  it('finishes the trip in progress', async () => {
+    const { login, driver } = await server.createOnDutyDriver();
+    const trip = await server.createTrip({ driverId: driver.id, status: 'in_progress' });
+    await renderApp({ login });
+
+    await pressButton('Finish trip');
+    await pressDigits(trip.finishCode);
+
+    expect(await screen.findByText('All trips done')).toBeOnTheScreen();
   });
 
   it('counts a break taken offline as waiting to send', async () => {
@@ -105,6 +116,15 @@ describe('trip card and tiles', () => {
     expect(await screen.findByRole('button', { name: 'Current trip' })).toHaveTextContent(/Deira/);
   });
 
+  it('marks a locked trip', async () => {
+    const { login, driver } = await server.createOnDutyDriver();
+    await server.createTrip({ driverId: driver.id, codeAttempts: MAX_CODE_ATTEMPT_COUNT });
+
+    await renderApp({ login });
+
+    expect(await screen.findByRole('button', { name: 'Next trip' })).toHaveTextContent(/Locked/);
+  });
+
   it('leaves cancelled trips out of the trip count', async () => {
     const { login, driver } = await server.createOffDutyDriver();
     await server.createTrip({ driverId: driver.id, status: 'completed' });
@@ -152,6 +172,17 @@ describe('notices', () => {
     await renderApp({ login });
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each(['Trips', 'Talk', 'Bills', 'Profile'])('displays a notice on the %s tab', async (tabName) => {
+    const { login, session } = await server.createOnDutyDriver();
+    await renderApp({ login });
+    await screen.findByText('Online');
+    await openTab(tabName);
+
+    await server.updateSession(session.id, { state: 'ended', endedAt: new Date() });
+
+    expect(await screen.findByText('The office ended your duty')).toBeOnTheScreen();
   });
 
   it('removes a notice when the driver dismisses it', async () => {

@@ -7,10 +7,11 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useCallOffice } from '../../components/CallOfficeButton';
 import { IconButton } from '../../components/IconButton';
+import { RequestErrorBanner } from '../../components/RequestErrorBanner';
 import { TextField } from '../../components/TextField';
 import { useAdapters } from '../../context/ServicesContext';
 import { useAuthState, useSignIn } from '../../hooks/useAuth';
-import { getErrorMessage, getRejection, isConnectionError } from '../../utils/appError';
+import { getRejection, isConnectionError } from '../../utils/appError';
 
 export function SignInForm(): ReactElement {
   const { haptics } = useAdapters();
@@ -80,6 +81,7 @@ export function SignInForm(): ReactElement {
         )}
       />
       <View className="gap-3 pt-3.5">
+        <Button label="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
         {signIn.error && <SignInError error={signIn.error} />}
         {signIn.isIdle && isTokenRejected && (
           <Banner
@@ -89,7 +91,6 @@ export function SignInForm(): ReactElement {
             detail="Sign in again. Anything unsent is kept."
           />
         )}
-        <Button label="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
       </View>
     </View>
   );
@@ -99,9 +100,8 @@ function SignInError({ error }: { error: Error }): ReactElement {
   const officePhone = getRejection(error)?.officePhone;
   if (officePhone) return <ContactOfficeBanner message={error.message} officePhone={officePhone} />;
   return (
-    <Banner
-      tone="error"
-      title={getErrorMessage(error)}
+    <RequestErrorBanner
+      error={error}
       detail={isConnectionError(error) ? 'Find some signal, then sign in again.' : null}
     />
   );

@@ -4,9 +4,9 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CallOfficeButton } from '../../components/CallOfficeButton';
 import { Prompt } from '../../components/Prompt';
+import { ConnectionNeededBanner } from '../../components/RequestErrorBanner';
 import type { FaceCheckFailure } from '../../hooks/useFaceCheck';
 import { useIsOffline } from '../../hooks/useSyncStatus';
-import { ConnectionNeededBanner } from './RequestErrorBanner';
 import { FAILURE_HEADINGS } from './selfieHeadings';
 
 const NOT_ENROLLED_MESSAGE = `${FAILURE_HEADINGS.not_enrolled.message} Ask them to approve your selfie.`;

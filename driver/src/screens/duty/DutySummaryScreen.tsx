@@ -16,6 +16,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { PlateBadge } from '../../components/PlateBadge';
 import { Prompt } from '../../components/Prompt';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { StatRow } from '../../components/StatRow';
 import { SuccessMark } from '../../components/SuccessConfirmation';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
@@ -24,7 +25,6 @@ import { useNotices } from '../../hooks/useNotices';
 import { useDriver, useSalon } from '../../hooks/useProfile';
 import { usePendingEntryCount } from '../../hooks/useSyncStatus';
 import type { RootScreenProps, RootStackParamList } from '../../navigation/types';
-import { StatRow } from './StatRow';
 import { useHapticFeedback } from './useHapticFeedback';
 
 export function DutySummaryScreen({ navigation, route }: RootScreenProps<'DutySummary'>): ReactElement {
@@ -70,7 +70,7 @@ export function DutySummaryScreen({ navigation, route }: RootScreenProps<'DutySu
         <DeliveryBanner />
       </ScreenBody>
       <ScreenFooter>
-        <Button label="Done" onPress={() => navigation.popTo('Tabs')} />
+        <Button label="Done" hasDoubleTapGuard onPress={() => navigation.popTo('Tabs')} />
       </ScreenFooter>
     </Screen>
   );
@@ -111,7 +111,12 @@ function SummaryCard({ session, tripCount }: RootStackParamList['DutySummary']):
 function DeliveryBanner(): ReactElement {
   // End duty is the last entry of its session, so it is delivered when the outbox is empty.
   return usePendingEntryCount() > 0 ? (
-    <Banner tone="warning" icon="cloud-upload" title="Waiting to send" message="Saved on this phone" />
+    <Banner
+      tone="warning"
+      icon="cloud-upload"
+      title="Waiting to send"
+      detail="Open the app when you have signal, to free the vehicle."
+    />
   ) : (
     <Banner tone="neutral" icon="cloud-done" title="Sent to the office" />
   );

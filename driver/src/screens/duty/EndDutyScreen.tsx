@@ -14,14 +14,14 @@ import { ErrorPill } from '../../components/ErrorPill';
 import { StackHeader } from '../../components/Header';
 import { Prompt } from '../../components/Prompt';
 import { Screen, ScreenBody } from '../../components/Screen';
+import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { useClockValue } from '../../hooks/useClock';
 import { useEndBreak } from '../../hooks/useDuty';
-import { useTrips } from '../../hooks/useTrips';
+import { useTripInProgress } from '../../hooks/useTrips';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorMessage } from '../../utils/appError';
 import { OdometerControls, OdometerDisplay } from './OdometerInput';
-import { StatRow } from './StatRow';
 import { type EndDutyFlow, useEndDutyFlow } from './useEndDutyFlow';
 import { useOdometerForm } from './useOdometerForm';
 
@@ -36,7 +36,7 @@ export function EndDutyScreen(props: RootScreenProps<'EndDuty'>): ReactElement {
 
 function EndDutyContent({ navigation }: RootScreenProps<'EndDuty'>): ReactElement {
   const flow = useEndDutyFlow((summary) => navigation.replace('DutySummary', summary));
-  const tripInProgress = useTrips('today').data?.find(({ status }) => status === 'in_progress');
+  const tripInProgress = useTripInProgress();
 
   if (!flow) {
     return (

@@ -6,11 +6,11 @@ import { Icon, type IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Prompt } from '../../components/Prompt';
+import { RequestErrorBanner } from '../../components/RequestErrorBanner';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
 import type { DutyDraft } from '../../hooks/useStartDutyWizard';
 import { PrivacyNote } from './PrivacyNote';
-import { RequestErrorBanner } from './RequestErrorBanner';
 import { StepHeading } from './StepHeading';
 import { WizardHeader } from './WizardHeader';
 

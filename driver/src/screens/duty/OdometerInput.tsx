@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ErrorPill } from '../../components/ErrorPill';
 import { Keypad } from '../../components/Keypad';
+import { LiveRegion } from '../../components/LiveRegion';
 import { ScreenFooter } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
@@ -22,13 +23,14 @@ interface OdometerDisplayProps extends PropsWithChildren {
 export function OdometerDisplay({ form, label, children }: OdometerDisplayProps): ReactElement {
   const isShortScreen = useIsShortScreen();
   const isEmpty = form.digits === '';
+  const description = `${label}: ${isEmpty ? 'empty' : formatKilometres(Number(form.digits))}`;
   return (
     <View className={clsx('items-center', !isShortScreen && 'gap-1')}>
-      <View
+      <LiveRegion
         accessible
         role="group"
-        aria-label={`${label}: ${isEmpty ? 'empty' : formatKilometres(Number(form.digits))}`}
-        aria-live="polite"
+        aria-label={description}
+        announcement={description}
         className="items-center"
       >
         <Text variant="label" color="muted">
@@ -42,7 +44,7 @@ export function OdometerDisplay({ form, label, children }: OdometerDisplayProps)
             km
           </Text>
         </View>
-      </View>
+      </LiveRegion>
       <View className="min-h-target max-w-full justify-center">
         {form.errorMessage ? <ErrorPill message={form.errorMessage} /> : children}
       </View>

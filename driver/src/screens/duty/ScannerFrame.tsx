@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { LiveRegion } from '../../components/LiveRegion';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useColors } from '../../context/ThemeContext';
@@ -36,13 +37,13 @@ export function ScannerFrame({ isChecking, isRejected, children }: ScannerFrameP
           </Svg>
         </View>
         {isChecking && (
-          <View
-            aria-live="polite"
+          <LiveRegion
+            announcement="Checking vehicle"
             className="absolute bottom-4 flex-row items-center gap-2.5 rounded-full bg-background px-4 py-3"
           >
             <Spinner size={18} />
             <Text variant="noticeStrong">Checking vehicle…</Text>
-          </View>
+          </LiveRegion>
         )}
       </View>
     </View>

@@ -23,7 +23,7 @@ const REPEAT_FOREVER = -1;
 export function SelfieFrame({ state, children }: PropsWithChildren<{ state: FaceCheckState }>): ReactElement {
   const isShortScreen = useIsShortScreen();
   return (
-    <View className={clsx('p-4', isShortScreen ? 'size-52' : 'size-72')}>
+    <View className={clsx('p-4', isShortScreen ? 'size-56' : 'size-72')}>
       <Arc fraction={1} color={state.phase === 'failed' ? 'error' : 'border'} />
       {state.phase === 'uploading' && <Arc fraction={state.progress} color="primary" />}
       {state.phase === 'pending' && <RotatingArc />}

@@ -5,15 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import type { PhotoCameraHandle } from '../../adapters/camera';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { CallOfficeButton } from '../../components/CallOfficeButton';
+import { CameraGuard } from '../../components/CameraGuard';
 import { Icon } from '../../components/Icon';
+import { RequestErrorBanner } from '../../components/RequestErrorBanner';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { useAdapters } from '../../context/ServicesContext';
 import { useCameraAvailability } from '../../hooks/useCameraAvailability';
 import type { FaceCheckController, FaceCheckState } from '../../hooks/useFaceCheck';
-import { CameraGuard } from './CameraGuard';
 import { ContactOfficePrompt } from './ContactOfficePrompt';
 import { PrivacyNote } from './PrivacyNote';
-import { RequestErrorBanner } from './RequestErrorBanner';
 import { SelfieFrame } from './SelfieFrame';
 import { getSelfieHeading } from './selfieHeadings';
 import { StepHeading } from './StepHeading';
@@ -52,7 +53,11 @@ function SelfieContent({ faceCheck }: SelfieStepProps): ReactElement {
       return <SubmittedSelfie faceCheck={faceCheck} />;
     default:
       return (
-        <CameraGuard camera={camera}>
+        <CameraGuard
+          camera={camera}
+          purpose="take a selfie"
+          fallbackAction={<CallOfficeButton variant="tonal" />}
+        >
           <SelfieCamera faceCheck={faceCheck} onError={camera.reportError} />
         </CameraGuard>
       );
@@ -72,6 +77,7 @@ function SelfieCamera({ faceCheck, onError }: SelfieStepProps & { onError(): voi
         <Button
           label="Take selfie"
           icon="camera"
+          hasDoubleTapGuard
           isLoading={!isReady || faceCheck.isCapturing}
           onPress={() => cameraRef.current && faceCheck.submitSelfie(cameraRef.current)}
         />
@@ -100,6 +106,7 @@ function SubmittedSelfie({ faceCheck }: SelfieStepProps): ReactElement {
               label="Retake"
               icon="camera"
               variant="tonal"
+              hasDoubleTapGuard
               className="flex-1"
               onPress={faceCheck.discardSelfie}
             />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { LiveRegion } from '../../components/LiveRegion';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 
@@ -11,11 +11,11 @@ export interface StepHeadingProps {
 export function StepHeading({ title, message }: StepHeadingProps): ReactElement {
   const isShortScreen = useIsShortScreen();
   return (
-    <View aria-live="polite" className="gap-0.5 pb-1">
+    <LiveRegion announcement={`${title}. ${message}`} className="gap-0.5 pb-1">
       <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>
         {title}
       </Text>
       <Text color="muted">{message}</Text>
-    </View>
+    </LiveRegion>
   );
 }

@@ -3,7 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CallOfficeButton } from '../../components/CallOfficeButton';
+import { CameraGuard } from '../../components/CameraGuard';
 import { Card } from '../../components/Card';
+import { ConnectionNeededBanner, RequestErrorBanner } from '../../components/RequestErrorBanner';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { TorchButton } from '../../components/TorchButton';
 import { VehicleRow } from '../../components/VehicleRow';
@@ -12,8 +14,6 @@ import { useCameraAvailability } from '../../hooks/useCameraAvailability';
 import type { Resource } from '../../hooks/resource';
 import { useIsOffline } from '../../hooks/useSyncStatus';
 import { getRejection } from '../../utils/appError';
-import { CameraGuard } from './CameraGuard';
-import { ConnectionNeededBanner, RequestErrorBanner } from './RequestErrorBanner';
 import { ScannerFrame } from './ScannerFrame';
 import { StepHeading } from './StepHeading';
 import { useHapticFeedback } from './useHapticFeedback';
@@ -39,7 +39,11 @@ export function VehicleStep({ lookup, onScan, onContinue }: VehicleStepProps): R
         stepLabel="Vehicle"
         trailing={camera.status === 'available' && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
       />
-      <CameraGuard camera={camera}>
+      <CameraGuard
+        camera={camera}
+        purpose="scan your vehicle and take a selfie"
+        fallbackAction={<CallOfficeButton variant="tonal" hasDoubleTapGuard />}
+      >
         <ScreenBody>
           <StepHeading title="Scan your vehicle" message="Point the camera at its QR sticker." />
           <ScannerFrame isChecking={lookup.isFetching && !lookup.data} isRejected={isRejected}>
@@ -85,7 +89,8 @@ function LookupResult({ lookup }: Pick<VehicleStepProps, 'lookup'>): ReactElemen
 
 function LookupActions({ lookup, onContinue }: Omit<VehicleStepProps, 'onScan'>): ReactElement {
   if (lookup.data) return <Button label="Keep this vehicle" onPress={onContinue} />;
-  if (!lookup.error) return <CallOfficeButton label="Can't scan? Call office" variant="tonal" />;
+  if (!lookup.error)
+    return <CallOfficeButton label="Can't scan? Call office" variant="tonal" hasDoubleTapGuard />;
   return (
     <View className="flex-row gap-2.5">
       <CallOfficeButton variant="tonal" className="flex-1" />

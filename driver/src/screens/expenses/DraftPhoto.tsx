@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
+import { ThemeScope } from '../../context/ThemeContext';
 import { useDraftPhotoSource, useUploadProgress } from '../../hooks/useExpenseDrafts';
 import type { ExpenseDraft } from '../../services/expenses/draftStore';
 import { ExpensePhoto } from './ExpensePhoto';
@@ -19,15 +20,17 @@ export function DraftPhoto({ draft, isReading, onRetake }: DraftPhotoProps): Rea
   const isUploading = uploadProgress !== undefined;
 
   return (
-    <View>
-      <ExpensePhoto source={source} className="h-40" />
+    <View className="max-h-72 min-h-36 grow">
+      <ExpensePhoto source={source} className="grow" />
       {(isUploading || isReading) && (
-        <View className="absolute left-3 top-3 gap-1.5 rounded-tile bg-surface px-3 py-2">
-          <Text variant="chip">
-            {isUploading ? `Uploading photo ${Math.round(uploadProgress * 100)}%` : 'Reading the bill…'}
-          </Text>
-          {isUploading && <ProgressBar label="Photo upload" progress={uploadProgress} />}
-        </View>
+        <ThemeScope scheme="dark" className="absolute inset-x-3 bottom-3">
+          <View className="gap-1.5 rounded-tile bg-background px-3 py-2.5">
+            <Text variant="captionStrong">
+              {isUploading ? `Uploading photo ${Math.round(uploadProgress * 100)}%` : 'Reading the bill…'}
+            </Text>
+            {isUploading && <ProgressBar label="Photo upload" progress={uploadProgress} />}
+          </View>
+        </ThemeScope>
       )}
       {onRetake && (
         <Button
@@ -36,7 +39,7 @@ export function DraftPhoto({ draft, isReading, onRetake }: DraftPhotoProps): Rea
           variant="secondary"
           isCompact
           onPress={onRetake}
-          className="absolute bottom-3 left-3"
+          className="absolute left-2 top-2"
         />
       )}
     </View>

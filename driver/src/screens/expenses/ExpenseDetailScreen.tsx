@@ -2,6 +2,7 @@ import { type Expense, EXPENSE_TYPE_LABELS, formatDate, formatDateTime } from '@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,7 +10,7 @@ import { StackHeader } from '../../components/Header';
 import { HeroCard } from '../../components/HeroCard';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen, ScreenBody } from '../../components/Screen';
-import { SkeletonCards } from '../../components/SkeletonCards';
+import { Skeleton } from '../../components/Skeleton';
 import { StatusChip } from '../../components/StatusChip';
 import { SyncBanner } from '../../components/SyncBanner';
 import { Text } from '../../components/Text';
@@ -22,7 +23,7 @@ import { ExpenseActions } from './ExpenseActions';
 import { EXPENSE_STATUS_CHIPS } from './expenseAppearance';
 import { ExpensePhoto } from './ExpensePhoto';
 
-export function ExpenseDetailScreen({ route }: RootScreenProps<'ExpenseDetail'>): ReactElement {
+export function ExpenseDetailScreen({ navigation, route }: RootScreenProps<'ExpenseDetail'>): ReactElement {
   const resource = useExpense(route.params.expenseId);
   return (
     <Screen>
@@ -31,7 +32,13 @@ export function ExpenseDetailScreen({ route }: RootScreenProps<'ExpenseDetail'>)
         <SyncBanner resource={resource} />
         <ResourceView
           resource={resource}
-          skeleton={<SkeletonCards count={3} />}
+          skeleton={
+            <>
+              <Skeleton className="h-28 rounded-hero" />
+              <Skeleton className="h-24 rounded-card" />
+              <Skeleton className="h-48 rounded-card" />
+            </>
+          }
           errorTitle="Could not load this bill"
         >
           {(expense) =>
@@ -42,8 +49,10 @@ export function ExpenseDetailScreen({ route }: RootScreenProps<'ExpenseDetail'>)
                 icon="trash"
                 tone="neutral"
                 title="This bill was deleted"
-                message="Go back to see your other bills."
-              />
+                message="The office no longer has it."
+              >
+                <Button label="Back to Bills" variant="secondary" onPress={navigation.goBack} />
+              </EmptyState>
             )
           }
         </ResourceView>
@@ -84,7 +93,12 @@ function ExpenseDetail({ expense }: { expense: Expense }): ReactElement {
         {expense.reviewedAt ? (
           <DetailRow label="Decided" value={formatDateTime(expense.reviewedAt, timeZone)} />
         ) : null}
-        {expense.note ? <DetailRow label="Note" value={expense.note} /> : null}
+        {expense.note ? (
+          <View accessible className="gap-0.5">
+            <Text color="muted">Note</Text>
+            <Text variant="bodyStrong">{expense.note}</Text>
+          </View>
+        ) : null}
       </ListCard>
       <ExpensePhoto source={photoSource} className="min-h-48 grow" />
     </>

@@ -1,10 +1,10 @@
 import { EXPENSE_TYPE_LABELS, EXPENSE_TYPES } from '@amberlane/contracts';
 import type { ReactElement } from 'react';
-import { Field } from '../../components/Field';
+import { Field, type FieldProps } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StatusChip } from '../../components/StatusChip';
 import { TextField } from '../../components/TextField';
-import type { ExpenseFormState } from '../../hooks/useExpenseForm';
+import type { ExpenseFieldName, ExpenseFormState } from '../../hooks/useExpenseForm';
 import { useSalon } from '../../hooks/useProfile';
 import type { SuggestibleField } from '../../services/expenses/draftValues';
 import { BillDateField } from './BillDateField';
@@ -17,8 +17,15 @@ const TYPE_SEGMENTS = EXPENSE_TYPES.map((type) => ({
 }));
 
 export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElement {
-  const { values, errors, setField, setNote } = form;
+  const { values, errors, invalidSubmit, setField, setNote } = form;
   const { currency } = useSalon();
+
+  function getErrorProps(field: ExpenseFieldName): Pick<FieldProps, 'error' | 'scrollRequestId'> {
+    return {
+      error: errors[field]?.message,
+      scrollRequestId: invalidSubmit.firstInvalidField === field ? invalidSubmit.id : undefined,
+    };
+  }
 
   function renderSuggestionMark(field: SuggestibleField): ReactElement | null {
     if (values.sources[field] !== 'photo') return null;
@@ -33,7 +40,7 @@ export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElemen
 
   return (
     <>
-      <Field label="Type" labelAccessory={renderSuggestionMark('type')} error={errors.type?.message}>
+      <Field label="Type" labelAccessory={renderSuggestionMark('type')} {...getErrorProps('type')}>
         <SegmentedControl
           label="Type"
           role="radio"
@@ -45,11 +52,13 @@ export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElemen
       <TextField
         label="Amount"
         labelAccessory={renderSuggestionMark('amount')}
-        error={errors.amount?.message}
+        {...getErrorProps('amount')}
         prefix={currency}
         placeholder="0.00"
         textVariant="title"
         inputMode="decimal"
+        // The iOS decimal pad has no return key, so React Native adds a toolbar with this one.
+        enterKeyHint="done"
         value={values.amount}
         onChangeText={(amount) => setField('amount', amount)}
         // Claims the field, so that a suggestion never lands under the driver's first keystroke.
@@ -58,15 +67,17 @@ export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElemen
       <BillDateField
         date={values.billDate}
         labelAccessory={renderSuggestionMark('billDate')}
-        error={errors.billDate?.message}
+        {...getErrorProps('billDate')}
         onChange={(billDate) => setField('billDate', billDate)}
       />
       <TextField
         label="Note (optional)"
-        error={errors.note?.message}
+        {...getErrorProps('note')}
         placeholder="Anything the office should know"
         textVariant="body"
-        returnKeyType="done"
+        multiline
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
         value={values.note}
         onChangeText={setNote}
       />

@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { StackHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { RequestErrorBanner } from '../../components/RequestErrorBanner';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
 import { useAdapters } from '../../context/ServicesContext';
 import { useDiscardDraft } from '../../hooks/useExpenseDrafts';
 import { useExpenseForm } from '../../hooks/useExpenseForm';
 import type { ExpenseDraft } from '../../services/expenses/draftStore';
-import { getErrorMessage, getRejection } from '../../utils/appError';
+import { getRejection } from '../../utils/appError';
 import { DraftPhoto } from './DraftPhoto';
 import { ExpenseFields } from './ExpenseFields';
 
@@ -81,9 +81,8 @@ export function ExpenseForm({ draft, onRetake, onClose }: ExpenseFormProps): Rea
       </ScreenBody>
       <ScreenFooter>
         {error && (
-          <Banner
-            tone="error"
-            title={getErrorMessage(error)}
+          <RequestErrorBanner
+            error={error}
             detail={
               draft.stage === 'submitted'
                 ? 'The bill is saved on this phone. If you leave, it sends by itself later.'
@@ -93,6 +92,7 @@ export function ExpenseForm({ draft, onRetake, onClose }: ExpenseFormProps): Rea
         )}
         <Button
           label={error ? 'Retry' : text.submit}
+          hasDoubleTapGuard
           isLoading={isPending}
           onPress={() => {
             Keyboard.dismiss();

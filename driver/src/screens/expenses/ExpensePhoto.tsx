@@ -47,8 +47,8 @@ export function ExpensePhoto({ source, className }: ExpensePhotoProps): ReactEle
           />
         )}
         {loadState === 'loaded' && (
-          <View className="absolute right-3 top-3 size-9 items-center justify-center rounded-full bg-secondary">
-            <Icon name="expand" size={18} color="onSecondary" />
+          <View className="absolute right-2 top-2 size-target items-center justify-center rounded-full bg-secondary">
+            <Icon name="expand" color="onSecondary" />
           </View>
         )}
       </Pressable>

@@ -1,13 +1,14 @@
 import { formatMonth } from '@amberlane/contracts';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { Notices } from '../../components/Notices';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
+import { Skeleton } from '../../components/Skeleton';
 import { SkeletonCards } from '../../components/SkeletonCards';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useUnsentDrafts } from '../../hooks/useExpenseDrafts';
@@ -40,18 +41,24 @@ export function ExpensesScreen(): ReactElement {
       <PagedList
         resource={resource}
         header={
-          <View className="gap-3">
+          <>
+            <Notices />
             <SyncBanner resource={expenses} />
             {summary.data && Boolean(expenses.data?.length) && <ExpenseTotals summary={summary.data} />}
             {drafts.length > 0 && <SectionHeading title="On this phone" />}
             {drafts.map((draft) => (
               <DraftRow key={draft.id} draft={draft} />
             ))}
-          </View>
+          </>
         }
         renderItem={(expense) => <ExpenseRow expense={expense} />}
         getSectionTitle={(expense) => formatMonth(expense.billDate)}
-        skeleton={<SkeletonCards count={5} />}
+        skeleton={
+          <>
+            <Skeleton className="h-40 rounded-hero" />
+            <SkeletonCards count={3} />
+          </>
+        }
         errorTitle="Could not load your bills"
         emptyState={
           drafts.length === 0 && (

@@ -1,7 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/Button';
 import { StackHeader } from '../../components/Header';
+import { Prompt } from '../../components/Prompt';
 import { Screen } from '../../components/Screen';
 import { useOpenDraft } from '../../hooks/useExpenseDrafts';
 import type { RootScreenProps } from '../../navigation/types';
@@ -14,7 +15,7 @@ export function ScanExpenseScreen({ navigation, route }: RootScreenProps<'ScanEx
   const closeCamera = (): void => setIsRetaking(false);
   usePreventRemove(isRetaking, closeCamera);
 
-  if (!draft) return <DraftSentState />;
+  if (!draft) return <DraftSentState onDone={navigation.popToTop} />;
 
   const isCameraOpen = isRetaking || (draft.photoFileName === null && draft.photoUrl === null);
   return (
@@ -33,11 +34,13 @@ export function ScanExpenseScreen({ navigation, route }: RootScreenProps<'ScanEx
 }
 
 /** The draft was sent in the background at the moment that the driver opened it. */
-function DraftSentState(): ReactElement {
+function DraftSentState({ onDone }: { onDone(): void }): ReactElement {
   return (
     <Screen>
       <StackHeader title="Scan bill" />
-      <EmptyState icon="checkmark" title="Bill submitted" message="This bill has just reached the office." />
+      <Prompt icon="checkmark" title="Bill submitted" message="This bill has just reached the office.">
+        <Button label="Back to Bills" onPress={onDone} />
+      </Prompt>
     </Screen>
   );
 }

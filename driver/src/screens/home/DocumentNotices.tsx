@@ -1,14 +1,9 @@
-import { DOCUMENT_TYPE_LABELS, formatCount, getDocumentValidity } from '@amberlane/contracts';
+import { DOCUMENT_TYPE_LABELS, formatExpiry, getDocumentValidity } from '@amberlane/contracts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { useToday } from '../../hooks/useClock';
 import { useProfile } from '../../hooks/useProfile';
-
-function formatExpiry(remainingDayCount: number): string {
-  if (remainingDayCount < 0) return 'has expired';
-  return remainingDayCount === 0 ? 'expires today' : `expires in ${formatCount(remainingDayCount, 'day')}`;
-}
 
 export function DocumentNotices(): ReactNode {
   const navigation = useNavigation();

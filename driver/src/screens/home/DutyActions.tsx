@@ -1,14 +1,16 @@
 import { ERROR_MESSAGES, validateOnlineAndIdle } from '@amberlane/contracts';
 import { useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, DisabledReason } from '../../components/Button';
+import { Button } from '../../components/Button';
+import { DisabledReason } from '../../components/DisabledReason';
 import { useToast } from '../../components/Toast';
 import { useAdapters } from '../../context/ServicesContext';
 import {
   useContinueDuty,
   useDriverActivity,
+  useDutyState,
   useEndBreak,
   useIsTrackingSuspended,
   useStartBreak,
@@ -16,10 +18,9 @@ import {
 import { getErrorMessage } from '../../utils/appError';
 
 export function DutyActions(): ReactElement {
-  const navigation = useNavigation();
   const { haptics } = useAdapters();
   const showToast = useToast();
-  const { dutyState, hasTripInProgress } = useDriverActivity();
+  const dutyState = useDutyState();
   const isTrackingSuspended = useIsTrackingSuspended();
   const startBreak = useStartBreak();
   const endBreak = useEndBreak();
@@ -30,49 +31,67 @@ export function DutyActions(): ReactElement {
     mutation.mutate(undefined, { onError: (error) => showToast(getErrorMessage(error)) });
   }
 
-  if (dutyState === 'break' && !isTrackingSuspended) {
+  if (isTrackingSuspended) {
+    return (
+      <EndDutyRow>
+        <Button
+          key="continue"
+          label="Continue duty"
+          isLoading={continueDuty.isPending}
+          onPress={() => runMutation(continueDuty)}
+          className="flex-1"
+        />
+      </EndDutyRow>
+    );
+  }
+  if (dutyState === 'break') {
     return (
       <Button
         label="Resume"
         icon="play"
+        hasDoubleTapGuard
         isLoading={endBreak.isPending}
         onPress={() => runMutation(endBreak)}
       />
     );
   }
+  return (
+    <EndDutyRow>
+      {/* The key remounts the button when it replaces Continue duty, which starts its guard. */}
+      <Button
+        key="break"
+        label="Break"
+        icon="cafe"
+        variant="tonal"
+        hasDoubleTapGuard
+        isLoading={startBreak.isPending}
+        onPress={() => runMutation(startBreak)}
+        className="flex-1"
+      />
+    </EndDutyRow>
+  );
+}
 
+/** End duty, beside the button in `children`. */
+function EndDutyRow({ children }: PropsWithChildren): ReactElement {
+  const navigation = useNavigation();
+  const { dutyState, hasTripInProgress } = useDriverActivity();
   const errorCode = validateOnlineAndIdle(dutyState, hasTripInProgress);
   return (
     <View className="gap-2">
+      {errorCode && <DisabledReason reason={ERROR_MESSAGES[errorCode]} />}
       <View className="flex-row gap-2.5">
-        {isTrackingSuspended ? (
-          <Button
-            label="Continue duty"
-            isLoading={continueDuty.isPending}
-            onPress={() => runMutation(continueDuty)}
-            className="flex-1"
-          />
-        ) : (
-          <Button
-            label="Break"
-            icon="cafe"
-            variant="tonal"
-            isDisabled={errorCode !== null}
-            isLoading={startBreak.isPending}
-            onPress={() => runMutation(startBreak)}
-            className="flex-1"
-          />
-        )}
+        {children}
         <Button
           label="End duty"
           icon="power"
           variant="danger"
+          hasDoubleTapGuard
           isDisabled={errorCode !== null}
           onPress={() => navigation.navigate('EndDuty')}
           className="flex-1"
         />
       </View>
-      {errorCode && <DisabledReason reason={ERROR_MESSAGES[errorCode]} />}
     </View>
   );
 }

@@ -10,6 +10,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { LiveRegion } from '../../components/LiveRegion';
+import { SpeakerSlot } from '../../components/SpeakerSlot';
 import { StatusDot } from '../../components/StatusDot';
 import { Text } from '../../components/Text';
 import type { ColorName } from '../../constants/tokens';
@@ -36,15 +38,19 @@ export function HomeHeader(): ReactElement {
 
   return (
     <View className="flex-row items-center gap-3 px-gutter pb-4 pt-2">
-      <Avatar name={fullName} />
-      <View className="flex-1">
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {greeting}
-        </Text>
-        <Text role="heading" variant="heading" numberOfLines={1}>
-          {getFirstName(fullName)}
-        </Text>
-      </View>
+      <SpeakerSlot>
+        <View className="flex-row items-center gap-3">
+          <Avatar name={fullName} />
+          <View className="flex-1">
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {greeting}
+            </Text>
+            <Text role="heading" variant="heading" numberOfLines={1}>
+              {getFirstName(fullName)}
+            </Text>
+          </View>
+        </View>
+      </SpeakerSlot>
       {session !== undefined && <DutyBadge dutyState={getDutyState(session)} />}
     </View>
   );
@@ -55,14 +61,14 @@ function DutyBadge({ dutyState }: { dutyState: DutyState }): ReactElement {
   const isFocused = useIsFocused();
   const color = DUTY_STATE_COLORS[dutyState];
   return (
-    <View
-      aria-live="polite"
+    <LiveRegion
+      announcement={DUTY_STATE_LABELS[dutyState]}
       className="min-h-10 flex-row items-center gap-2 rounded-full border border-border bg-surface px-3.5"
     >
       <StatusDot color={color} isPulsing={isFocused && dutyState === 'online'} />
       <Text variant="noticeStrong" color={color}>
         {DUTY_STATE_LABELS[dutyState]}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }

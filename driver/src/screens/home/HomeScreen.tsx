@@ -4,7 +4,8 @@ import { ResourceView } from '../../components/ResourceView';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useRefreshAll } from '../../hooks/useRefreshAll';
-import { useTrips } from '../../hooks/useTrips';
+import { useTripInProgress, useTrips } from '../../hooks/useTrips';
+import { TripActions } from '../trips/TripActions';
 import { TripSkeleton } from '../trips/TripSkeleton';
 import { DocumentNotices } from './DocumentNotices';
 import { DutyPanel } from './DutyPanel';
@@ -15,6 +16,7 @@ import { TrackingWarnings } from './TrackingWarnings';
 
 export function HomeScreen(): ReactElement {
   const todayTrips = useTrips('today');
+  const tripInProgress = useTripInProgress();
   const refreshAll = useRefreshAll();
 
   return (
@@ -37,6 +39,7 @@ export function HomeScreen(): ReactElement {
           {(trips) => (
             <>
               <NextTripCard todayTrips={trips} />
+              {tripInProgress && <TripActions trip={tripInProgress} />}
               <SummaryTiles todayTrips={trips} />
             </>
           )}

@@ -1,21 +1,23 @@
-import { formatCount, formatTime, isTripOpen, type Trip } from '@amberlane/contracts';
+import { formatCount, isTripLocked, isTripOpen, type Trip } from '@amberlane/contracts';
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Divider } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
-import { useSalon } from '../../hooks/useProfile';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { PickupCountdown } from '../trips/PickupCountdown';
-import { PASSENGER_TYPE_ICONS } from '../trips/tripPresentation';
+import { TripHeading } from '../trips/TripHeading';
+import { getTripStatusChip, PASSENGER_TYPE_ICONS } from '../trips/tripPresentation';
 import { TripRoute } from '../trips/TripRoute';
-import { TripStatusChip } from '../trips/TripStatusChip';
 
 /** `todayTrips` is sorted, so its first open trip is the one in progress or else the earliest. */
 export function NextTripCard({ todayTrips }: { todayTrips: Trip[] }): ReactElement {
   const navigation = useNavigation();
-  const { timeZone } = useSalon();
+  const isShortScreen = useIsShortScreen();
   const trip = todayTrips.find(isTripOpen);
   if (!trip)
     return <NoOpenTripCard hasCompletedTrip={todayTrips.some(({ status }) => status === 'completed')} />;
@@ -27,17 +29,12 @@ export function NextTripCard({ todayTrips }: { todayTrips: Trip[] }): ReactEleme
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
       className="gap-3"
     >
-      <View>
-        <View className="flex-row items-center justify-between gap-3">
-          <Text variant="label" color="muted">
-            {isInProgress ? 'Current trip' : 'Next trip'}
-          </Text>
-          {isInProgress ? <TripStatusChip status={trip.status} /> : <PickupCountdown trip={trip} />}
-        </View>
-        <Text variant="figureSmall" className="pb-2">
-          {formatTime(trip.scheduledAt, timeZone)}
-        </Text>
-        <TripRoute trip={trip} addresses="truncated" />
+      <View className="gap-2">
+        <TripHeading trip={trip} label={isInProgress ? 'Current trip' : 'Next trip'}>
+          {(isInProgress || isTripLocked(trip)) && <StatusChip {...getTripStatusChip(trip)} />}
+          {!isInProgress && <PickupCountdown trip={trip} />}
+        </TripHeading>
+        <TripRoute trip={trip} addresses={isShortScreen ? 'hidden' : 'truncated'} />
       </View>
       <Divider />
       <View className="flex-row items-center gap-2.5">
@@ -59,13 +56,19 @@ export function NextTripCard({ todayTrips }: { todayTrips: Trip[] }): ReactEleme
 
 function NoOpenTripCard({ hasCompletedTrip }: { hasCompletedTrip: boolean }): ReactElement {
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   return (
     <Card
       onPress={() => navigation.navigate('Tabs', { screen: 'Trips', params: { scope: 'upcoming' } })}
       className="gap-3"
     >
-      <View className="items-center gap-1 py-4">
-        <View className="mb-2 size-20 items-center justify-center rounded-full bg-primary-tint">
+      <View className={clsx('items-center gap-1', !isShortScreen && 'py-4')}>
+        <View
+          className={clsx(
+            'mb-2 items-center justify-center rounded-full bg-primary-tint',
+            !isShortScreen && 'size-20',
+          )}
+        >
           <IconTile icon={hasCompletedTrip ? 'checkmark-done' : 'car-sport'} tone="primary" />
         </View>
         <Text variant="heading">{hasCompletedTrip ? 'All trips done' : 'No trips today'}</Text>

@@ -22,7 +22,7 @@ export function SummaryTiles({ todayTrips }: { todayTrips: Trip[] }): ReactEleme
         icon="car"
         tone="info"
         value={tripCount === 0 ? '0' : `${completedTripCount} of ${tripCount}`}
-        caption="trips done"
+        caption={tripCount === 0 ? 'trips today' : 'trips done'}
         onPress={() => navigation.navigate('Tabs', { screen: 'Trips', params: { scope: 'today' } })}
       />
       <Tile

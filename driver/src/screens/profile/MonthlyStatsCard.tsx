@@ -1,9 +1,10 @@
-import { addMonths, formatMonth, formatNumber, getLocalMonth, MINUTE_MS } from '@amberlane/contracts';
+import { addMonths, formatFigure, formatMonth, getLocalMonth, MINUTE_MS } from '@amberlane/contracts';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
 import { IconButton } from '../../components/IconButton';
+import { LiveRegion } from '../../components/LiveRegion';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
@@ -17,10 +18,6 @@ const FIGURES = [
   { key: 'km', label: 'km' },
   { key: 'hours', label: 'Hours' },
 ] as const;
-
-function formatFigure(value: number): string {
-  return formatNumber(Number(value.toFixed(1)));
-}
 
 export function MonthlyStatsCard(): ReactElement {
   const { timeZone } = useSalon();
@@ -37,9 +34,11 @@ export function MonthlyStatsCard(): ReactElement {
           variant="tonal"
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
-        <Text aria-live="polite" variant="row" className="flex-1 text-center">
-          {formatMonth(month)}
-        </Text>
+        <LiveRegion announcement={formatMonth(month)} className="flex-1">
+          <Text variant="row" className="text-center">
+            {formatMonth(month)}
+          </Text>
+        </LiveRegion>
         <IconButton
           icon="chevron-forward"
           label="Next month"
@@ -99,7 +98,7 @@ function MonthFigures({ month }: { month: string }): ReactElement {
   return (
     <View className="-mx-2 flex-row flex-wrap gap-2">
       {FIGURES.map(({ key, label }) => (
-        <Stat key={key} label={label} value={formatFigure(stats[key])} variant="title" color="primary" />
+        <Stat key={key} label={label} value={formatFigure(stats[key])} variant="subtitle" color="primary" />
       ))}
     </View>
   );

@@ -1,13 +1,16 @@
 import { ERROR_MESSAGES, formatCount } from '@amberlane/contracts';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DisabledReason } from '../../components/DisabledReason';
 import type { IconName } from '../../components/Icon';
 import { useToast } from '../../components/Toast';
 import { useSignOut } from '../../hooks/useAuth';
 import { useDutyState } from '../../hooks/useDuty';
 import { useUnsentDrafts } from '../../hooks/useExpenseDrafts';
 import { usePendingEntryCount } from '../../hooks/useSyncStatus';
+import { useUnsentClips } from '../../hooks/useTalk';
 import { useUnsentPointCount } from '../../hooks/useTracking';
 import { getErrorMessage } from '../../utils/appError';
 
@@ -16,6 +19,7 @@ function useUnsentSummary(): string | null {
   const unsentItems = [
     { count: usePendingEntryCount(), noun: 'change' },
     { count: useUnsentDrafts().length, noun: 'bill' },
+    { count: useUnsentClips().length, noun: 'clip' },
     { count: useUnsentPointCount(), noun: 'location point' },
   ].filter(({ count }) => count > 0);
   return unsentItems.map(({ count, noun }) => formatCount(count, noun)).join(', ') || null;
@@ -49,15 +53,15 @@ export function SignOutButton(): ReactElement {
   }
 
   return (
-    <>
+    <View className="gap-2 pt-2">
+      {isOnDuty && <DisabledReason reason={ERROR_MESSAGES.still_on_duty} />}
       <Button
         label="Sign out"
         icon="log-out-outline"
         variant="danger"
-        disabledReason={isOnDuty ? ERROR_MESSAGES.still_on_duty : null}
+        isDisabled={isOnDuty}
         isLoading={signOut.isPending}
         onPress={() => setIsConfirming(true)}
-        className="pt-2"
       />
       <ConfirmDialog
         isVisible={isConfirming}
@@ -68,6 +72,6 @@ export function SignOutButton(): ReactElement {
         onConfirm={confirmSignOut}
         onCancel={() => setIsConfirming(false)}
       />
-    </>
+    </View>
   );
 }

@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { Notices } from '../../components/Notices';
 import { ResourceView } from '../../components/ResourceView';
 import { SCREEN_CONTENT_CLASS } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -28,6 +29,7 @@ export function ClipList(): ReactElement {
       refreshControl={refreshControl}
       ListHeaderComponent={
         <View className="gap-3">
+          <Notices />
           <SyncBanner resource={voiceClips} />
           <MemberList />
           <SectionHeading title="Recent" />
@@ -41,6 +43,7 @@ export function ClipList(): ReactElement {
           resource={voiceClips}
           skeleton={<SkeletonCards count={3} />}
           errorTitle="Could not load the clips"
+          isCompact
         >
           {() => unsentClips.length === 0 && <EmptyHistory />}
         </ResourceView>

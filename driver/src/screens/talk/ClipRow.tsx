@@ -2,7 +2,6 @@ import {
   formatClipDuration,
   formatRelativeDate,
   formatTime,
-  getFirstName,
   getLocalDate,
   type VoiceClip,
 } from '@amberlane/contracts';
@@ -14,13 +13,8 @@ import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
 import { ToneView } from '../../components/ToneView';
 import { useToday } from '../../hooks/useClock';
-import { useDriver, useSalon } from '../../hooks/useProfile';
-import { useClipPlayback } from '../../hooks/useTalk';
-
-export function useSpeakerName(clip: VoiceClip): string {
-  if (clip.senderId === useDriver().id) return 'You';
-  return clip.senderRole === 'dispatcher' ? 'Office' : getFirstName(clip.senderName);
-}
+import { useSalon } from '../../hooks/useProfile';
+import { useClipPlayback, useSpeakerName } from '../../hooks/useTalk';
 
 function useSentTime(clip: VoiceClip): string {
   const { timeZone } = useSalon();
@@ -57,7 +51,7 @@ export function ClipRow({ clip }: { clip: VoiceClip }): ReactElement {
             {speakerName}
           </Text>
           <View className="grow flex-row">{isUnplayed && <StatusChip tone="primary" label="New" />}</View>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" className="shrink-0">
             {sentTime}
           </Text>
         </View>

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CallOfficeIconButton } from '../../components/CallOfficeButton';
 import { IconButton } from '../../components/IconButton';
+import { LiveRegion } from '../../components/LiveRegion';
+import { OpenSettingsButton } from '../../components/OpenSettingsButton';
 import { Panel } from '../../components/Panel';
-import { OpenSettingsButton } from '../../components/PermissionDeniedState';
 import { Text } from '../../components/Text';
 import { useClockValue } from '../../hooks/useClock';
 import { type Permission, usePermission } from '../../hooks/usePermission';
@@ -44,7 +45,7 @@ export function TalkPanel(): ReactElement {
       <View className="-mt-1 flex-row items-center">
         {mode === 'idle' ? (
           <SideAction caption="Call office">
-            <CallOfficeIconButton />
+            <CallOfficeIconButton hasDoubleTapGuard />
           </SideAction>
         ) : (
           <SideAction caption="Cancel">
@@ -109,15 +110,13 @@ function PressHint({
 
   if (mode === 'idle') {
     const hasProblem = outcome === 'too_short' || outcome === 'failed';
+    const hint = isConnected ? IDLE_HINTS[outcome ?? 'recorded'] : 'Talk needs a connection';
     return (
-      <Text
-        aria-live="polite"
-        variant="bodyStrong"
-        color={hasProblem ? 'warning' : 'text'}
-        className="text-center"
-      >
-        {isConnected ? IDLE_HINTS[outcome ?? 'recorded'] : 'Talk needs a connection'}
-      </Text>
+      <LiveRegion announcement={hint}>
+        <Text variant="bodyStrong" color={hasProblem ? 'warning' : 'text'} className="text-center">
+          {hint}
+        </Text>
+      </LiveRegion>
     );
   }
   return (

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { CallOfficeButton } from '../../components/CallOfficeButton';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
+import { Notices } from '../../components/Notices';
 import { ResourceView } from '../../components/ResourceView';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { SkeletonCards } from '../../components/SkeletonCards';
@@ -30,6 +31,7 @@ export function TalkScreen({ navigation }: TabScreenProps<'Talk'>): ReactElement
     <Screen>
       <TabHeader title="Talk" />
       <ScreenBody>
+        <Notices />
         <ResourceView
           resource={dutySession}
           skeleton={<SkeletonCards count={3} />}

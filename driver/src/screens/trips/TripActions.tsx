@@ -1,17 +1,16 @@
-import { ERROR_MESSAGES, isTripOpen, type Trip, validateTripAction } from '@amberlane/contracts';
+import { ERROR_MESSAGES, type Trip, validateTripAction } from '@amberlane/contracts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, DisabledReason } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { CallOfficeButton } from '../../components/CallOfficeButton';
-import { Divider } from '../../components/Card';
-import { ErrorPill } from '../../components/ErrorPill';
-import { ScreenFooter } from '../../components/Screen';
+import { DisabledReason } from '../../components/DisabledReason';
 import { useOpenLink } from '../../components/useOpenLink';
 import { useDriverActivity } from '../../hooks/useDuty';
 import { getTripEndpoints, TRIP_ACTION_LABELS, TRIP_LOCKED_MESSAGE } from './tripPresentation';
 
-export function TripActions({ trip }: { trip: Trip }): ReactElement | null {
+/** Navigate, and the next handover of an assigned or in-progress `trip`. */
+export function TripActions({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const action = trip.status === 'in_progress' ? 'finish' : 'start';
   const errorCode = validateTripAction(trip, action, useDriverActivity());
@@ -21,34 +20,29 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement | null {
     (links) => links.openDirections(action === 'start' ? pickup : drop),
     'No maps app could be opened on this phone.',
   );
-  if (!isTripOpen(trip)) return null;
 
   return (
-    <>
-      <Divider />
-      <ScreenFooter>
-        {isLocked && <ErrorPill message={TRIP_LOCKED_MESSAGE} />}
-        {!isLocked && errorCode && <DisabledReason reason={ERROR_MESSAGES[errorCode]} />}
-        <View className="flex-row gap-2.5">
+    <View className="gap-2">
+      {errorCode && <DisabledReason reason={isLocked ? TRIP_LOCKED_MESSAGE : ERROR_MESSAGES[errorCode]} />}
+      <View className="flex-row gap-2.5">
+        <Button
+          label="Navigate"
+          icon="navigate"
+          variant="secondary"
+          onPress={openDirections}
+          className="flex-1"
+        />
+        {isLocked ? (
+          <CallOfficeButton className="flex-1" />
+        ) : (
           <Button
-            label="Navigate"
-            icon="navigate"
-            variant="secondary"
-            onPress={openDirections}
+            label={TRIP_ACTION_LABELS[action]}
+            isDisabled={errorCode !== null}
+            onPress={() => navigation.navigate('TripCode', { tripId: trip.id, action })}
             className="flex-1"
           />
-          {isLocked ? (
-            <CallOfficeButton className="flex-1" />
-          ) : (
-            <Button
-              label={TRIP_ACTION_LABELS[action]}
-              isDisabled={errorCode !== null}
-              onPress={() => navigation.navigate('TripCode', { tripId: trip.id, action })}
-              className="flex-1"
-            />
-          )}
-        </View>
-      </ScreenFooter>
-    </>
+        )}
+      </View>
+    </View>
   );
 }

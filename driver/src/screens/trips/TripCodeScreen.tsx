@@ -30,17 +30,22 @@ export function TripCodeScreen({ navigation, route }: RootScreenProps<'TripCode'
   const activity = useDriverActivity();
   const { data: isCodeCorrect, isPending, mutateAsync: submitCode } = useSubmitCode();
 
+  // Home also opens this screen, so goBack would not always reach the trip.
+  function openTrip(): void {
+    navigation.popTo('TripDetail', { tripId });
+  }
+
   function closeScreen(): void {
-    if (action === 'start') navigation.popTo('TripDetail', { tripId });
+    if (action === 'start') openTrip();
     else navigation.popTo('Tabs');
   }
 
   function renderContent(): ReactElement {
-    if (!trip) return <BlockedAction errorCode="not_found" onBack={navigation.goBack} />;
+    if (!trip) return <BlockedAction errorCode="not_found" onBack={openTrip} />;
     // A correct code changes the trip's status just before the submission resolves.
     const errorCode = isPending ? null : validateTripAction(trip, action, activity);
     if (errorCode === 'trip_locked') return <LockedTrip />;
-    if (errorCode) return <BlockedAction errorCode={errorCode} onBack={navigation.goBack} />;
+    if (errorCode) return <BlockedAction errorCode={errorCode} onBack={openTrip} />;
     return <CodeForm trip={trip} action={action} onSubmit={(code) => submitCode({ tripId, action, code })} />;
   }
 
@@ -66,7 +71,7 @@ function LockedTrip(): ReactElement {
       title={TRIP_LOCKED_MESSAGE}
       message="The office can check the code with your passenger and unlock this trip."
     >
-      <CallOfficeButton />
+      <CallOfficeButton hasDoubleTapGuard />
     </Prompt>
   );
 }

@@ -46,9 +46,7 @@ export function TripRoute({ trip, addresses }: TripRouteProps): ReactElement {
           />
           <View className="w-0.5 flex-1 rounded-full bg-border" />
         </View>
-        <View className={clsx('flex-1', addresses === 'full' ? 'pb-4' : 'pb-2.5')}>
-          {renderStop(trip.pickupArea, trip.pickupAddress)}
-        </View>
+        <View className="flex-1 pb-2.5">{renderStop(trip.pickupArea, trip.pickupAddress)}</View>
       </View>
       <View className="flex-row gap-3">
         <View className="w-3.5 items-center pt-[5px]">

@@ -3,7 +3,6 @@ import {
   MINUTE_MS,
   PASSENGER_TYPE_LABELS,
   type Trip,
-  TRIP_STATUS_LABELS,
   type TripStatus,
 } from '@amberlane/contracts';
 import { useNavigation } from '@react-navigation/native';
@@ -15,9 +14,8 @@ import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
 import { useClockValue } from '../../hooks/useClock';
 import { useSalon } from '../../hooks/useProfile';
-import { isTripOverdue, PASSENGER_TYPE_ICONS } from './tripPresentation';
+import { getTripStatusChip, isTripOverdue, PASSENGER_TYPE_ICONS } from './tripPresentation';
 import { TripRoute } from './TripRoute';
-import { TripStatusChip } from './TripStatusChip';
 
 const CARD_VARIANTS: Record<TripStatus, CardVariant> = {
   assigned: 'default',
@@ -31,7 +29,8 @@ export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactEle
   const time = formatTime(trip.scheduledAt, useSalon().timeZone);
   const isOverdue = useClockValue((nowMs) => isTripOverdue(trip, nowMs), MINUTE_MS);
   const passengerType = PASSENGER_TYPE_LABELS[trip.passengerType];
-  const status = isOverdue ? 'Overdue' : TRIP_STATUS_LABELS[trip.status];
+  const statusChip = getTripStatusChip(trip);
+  const status = isOverdue ? `${statusChip.label}, Overdue` : statusChip.label;
 
   return (
     <Card
@@ -50,7 +49,7 @@ export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactEle
             {passengerType}
           </Text>
         </View>
-        <TripStatusChip status={trip.status} />
+        <StatusChip {...statusChip} />
       </View>
       <View className="flex-row items-start gap-3">
         <View className="flex-1">

@@ -15,44 +15,32 @@ import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Card, Divider } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { Stat } from '../../components/Stat';
+import { StatRow } from '../../components/StatRow';
 import { StatusChip } from '../../components/StatusChip';
-import { Text } from '../../components/Text';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useToday } from '../../hooks/useClock';
 import { useSalon } from '../../hooks/useProfile';
 import { PickupCountdown } from './PickupCountdown';
+import { TripHeading } from './TripHeading';
+import { getTripStatusChip } from './tripPresentation';
 import { TripRoute } from './TripRoute';
-import { TripStatusChip } from './TripStatusChip';
 
 /** The content of Trip detail: time, status, route, passenger and notes. */
 export function TripSummary({ trip }: { trip: Trip }): ReactElement {
   const { timeZone } = useSalon();
   const today = useToday();
+  const isShortScreen = useIsShortScreen();
   const pickupDate = getLocalDate(trip.scheduledAt, timeZone);
 
   return (
-    <View className="gap-3.5">
-      <View>
-        <View className="flex-row items-center justify-between gap-3">
-          <Text variant="label" color="muted">
-            {formatRelativeDate(pickupDate, today)}
-          </Text>
-          <TripStatusChip status={trip.status} />
-        </View>
-        <View className="flex-row items-center gap-3">
-          <Text role="heading" variant="figureSmall" color={trip.status === 'cancelled' ? 'muted' : 'text'}>
-            {formatTime(trip.scheduledAt, timeZone)}
-          </Text>
-          {trip.status === 'assigned' && pickupDate <= today && <PickupCountdown trip={trip} />}
-          {trip.status === 'in_progress' && trip.startedAt && (
-            <StatusChip
-              icon="time"
-              tone="neutral"
-              label={`Started ${formatTime(trip.startedAt, timeZone)}`}
-            />
-          )}
-        </View>
-      </View>
+    <View className={isShortScreen ? 'gap-2.5' : 'gap-4 pt-1'}>
+      <TripHeading trip={trip} label={formatRelativeDate(pickupDate, today)}>
+        <StatusChip {...getTripStatusChip(trip)} />
+        {trip.status === 'assigned' && pickupDate <= today && <PickupCountdown trip={trip} />}
+        {trip.status === 'in_progress' && trip.startedAt && (
+          <StatusChip icon="time" tone="neutral" label={`Started ${formatTime(trip.startedAt, timeZone)}`} />
+        )}
+      </TripHeading>
       {trip.status === 'cancelled' && (
         <Banner tone="neutral" icon="close-circle" title={ERROR_MESSAGES.trip_cancelled} />
       )}
@@ -70,12 +58,16 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
         <Banner tone={isTripOpen(trip) ? 'warning' : 'neutral'} icon="document-text" message={trip.notes} />
       )}
       {trip.startedAt && trip.finishedAt && (
-        <Card className="flex-row">
-          <Stat label="Started" value={formatTime(trip.startedAt, timeZone)} />
-          <Stat label="Finished" value={formatTime(trip.finishedAt, timeZone)} />
-          <Stat
-            label="Duration"
-            value={formatDuration(Date.parse(trip.finishedAt) - Date.parse(trip.startedAt))}
+        <Card>
+          <StatRow
+            stats={[
+              { label: 'Started', value: formatTime(trip.startedAt, timeZone) },
+              { label: 'Finished', value: formatTime(trip.finishedAt, timeZone) },
+              {
+                label: 'Duration',
+                value: formatDuration(Date.parse(trip.finishedAt) - Date.parse(trip.startedAt)),
+              },
+            ]}
           />
         </Card>
       )}

@@ -11,12 +11,14 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
 import type { IconName } from '../../components/Icon';
+import { Notices } from '../../components/Notices';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { type Segment, SegmentedControl } from '../../components/SegmentedControl';
 import { SyncBanner } from '../../components/SyncBanner';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useClock';
+import { useNotices } from '../../hooks/useNotices';
 import { useSalon } from '../../hooks/useProfile';
 import { useTrips } from '../../hooks/useTrips';
 import type { TabScreenProps } from '../../navigation/types';
@@ -40,7 +42,7 @@ const EMPTY_STATES: Record<TripScope, { icon: IconName; title: string; message: 
   upcoming: {
     icon: 'calendar',
     title: 'No upcoming trips',
-    message: 'Trips for tomorrow and later appear here.',
+    message: 'Trips after today appear here.',
   },
   completed: { icon: 'flag', title: 'No completed trips', message: 'Every trip you finish is listed here.' },
 };
@@ -50,6 +52,7 @@ export function TripsScreen({ navigation, route }: TabScreenProps<'Trips'>): Rea
   const trips = useTrips(scope);
   const { timeZone } = useSalon();
   const today = useToday();
+  const hasNotices = useNotices().length > 0;
 
   function setScope(nextScope: TripScope): void {
     navigation.setParams({ scope: nextScope });
@@ -83,6 +86,7 @@ export function TripsScreen({ navigation, route }: TabScreenProps<'Trips'>): Rea
         // Each list starts at its own top.
         key={scope}
         resource={trips}
+        header={hasNotices ? <Notices /> : undefined}
         renderItem={(trip) => <TripRow trip={trip} />}
         getSectionTitle={scope === 'today' ? undefined : formatTripDay}
         skeleton={Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (

@@ -1,17 +1,20 @@
 import {
   formatDuration,
+  isTripLocked,
   MAX_CODE_ATTEMPT_COUNT,
   MINUTE_MS,
   type PassengerType,
   type Trip,
+  TRIP_STATUS_LABELS,
   type TripAction,
   type TripStatus,
 } from '@amberlane/contracts';
 import type { TripMapProps } from '../../adapters/tripMap';
 import type { IconName } from '../../components/Icon';
+import type { StatusChipProps } from '../../components/StatusChip';
 import type { Tone } from '../../constants/tokens';
 
-export const TRIP_STATUS_TONES: Record<TripStatus, Tone> = {
+const TRIP_STATUS_TONES: Record<TripStatus, Tone> = {
   assigned: 'info',
   in_progress: 'primary',
   completed: 'success',
@@ -26,6 +29,11 @@ export const PASSENGER_TYPE_ICONS: Record<PassengerType, IconName> = {
 export const TRIP_ACTION_LABELS: Record<TripAction, string> = { start: 'Start trip', finish: 'Finish trip' };
 
 export const TRIP_LOCKED_MESSAGE = `Locked after ${MAX_CODE_ATTEMPT_COUNT} wrong codes`;
+
+export function getTripStatusChip(trip: Trip): StatusChipProps {
+  if (isTripLocked(trip)) return { label: 'Locked', tone: 'error', icon: 'lock-closed' };
+  return { label: TRIP_STATUS_LABELS[trip.status], tone: TRIP_STATUS_TONES[trip.status] };
+}
 
 export function getTripEndpoints(trip: Trip): TripMapProps {
   return {

@@ -1,15 +1,19 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { CallOfficeButton } from '../../components/CallOfficeButton';
-import { OpenSettingsButton } from '../../components/PermissionDeniedState';
-import { Prompt } from '../../components/Prompt';
-import type { CameraAvailability } from '../../hooks/useCameraAvailability';
+import type { CameraAvailability } from '../hooks/useCameraAvailability';
+import { Button } from './Button';
+import { OpenSettingsButton } from './OpenSettingsButton';
+import { Prompt } from './Prompt';
+
+interface CameraGuardProps extends PropsWithChildren {
+  camera: CameraAvailability;
+  /** Completes "You need it to …". */
+  purpose: string;
+  /** A button that lets the driver continue without the camera. */
+  fallbackAction: ReactNode;
+}
 
 /** Renders `children` while the camera is available, and otherwise the way to make it available. */
-export function CameraGuard({
-  camera,
-  children,
-}: PropsWithChildren<{ camera: CameraAvailability }>): ReactNode {
+export function CameraGuard({ camera, purpose, fallbackAction, children }: CameraGuardProps): ReactNode {
   switch (camera.status) {
     case 'available':
       return children;
@@ -17,11 +21,8 @@ export function CameraGuard({
       return null;
     case 'undetermined':
       return (
-        <Prompt
-          icon="camera"
-          title="Allow the camera"
-          message="You need it to scan your vehicle's QR sticker and to take a selfie."
-        >
+        <Prompt icon="camera" title="Allow the camera" message={`You need it to ${purpose}.`}>
+          {fallbackAction}
           <Button label="Allow camera" onPress={camera.requestPermission} />
         </Prompt>
       );
@@ -30,8 +31,9 @@ export function CameraGuard({
         <Prompt
           icon="camera"
           title="Camera is not allowed"
-          message="Duty starts with a QR scan and a selfie. In Settings, turn on Camera for Amberlane."
+          message={`Turn on Camera in Settings to ${purpose}.`}
         >
+          {fallbackAction}
           <OpenSettingsButton />
         </Prompt>
       );
@@ -43,7 +45,7 @@ export function CameraGuard({
           title="The camera did not start"
           message="Another app may be using it. Close that app, then try again."
         >
-          <CallOfficeButton variant="tonal" />
+          {fallbackAction}
           <Button label="Try again" icon="refresh" onPress={camera.clearError} />
         </Prompt>
       );

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
-import { getErrorMessage, isConnectionError } from '../../utils/appError';
+import { getErrorMessage, isConnectionError } from '../utils/appError';
+import { Banner } from './Banner';
 
-export function ConnectionNeededBanner({ detail }: { detail: string }): ReactElement {
+export function ConnectionNeededBanner({ detail }: { detail: string | null }): ReactElement {
   return <Banner tone="warning" icon="cloud-offline" title="Connection needed" detail={detail} />;
 }
 
 interface RequestErrorBannerProps {
   error: Error;
   /** What the driver can do next, or what has been kept. */
-  detail: string;
+  detail: string | null;
 }
 
 export function RequestErrorBanner({ error, detail }: RequestErrorBannerProps): ReactElement {
