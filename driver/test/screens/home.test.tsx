@@ -33,9 +33,11 @@ describe('duty panel', () => {
 
   it('disables Break and End duty during a trip, with the reason', async () => {
     const { login, driver } = await server.createOnDutyDriver();
-    await server.createTrip({ driverId: driver.id, status: 'in_progress' });
-
     await renderApp({ login });
+    // The double tap guard also disables the buttons, so it must expire first.
+    await screen.findByRole('button', { name: 'End duty', disabled: false });
+
+    await server.createTrip({ driverId: driver.id, status: 'in_progress' });
 
     expect(await screen.findByText('Finish your current trip first.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Break' })).toBeDisabled();

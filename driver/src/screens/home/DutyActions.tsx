@@ -1,7 +1,7 @@
 import { ERROR_MESSAGES, validateOnlineAndIdle } from '@amberlane/contracts';
 import { useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { DisabledReason } from '../../components/DisabledReason';
@@ -10,7 +10,6 @@ import { useAdapters } from '../../context/ServicesContext';
 import {
   useContinueDuty,
   useDriverActivity,
-  useDutyState,
   useEndBreak,
   useIsTrackingSuspended,
   useStartBreak,
@@ -18,9 +17,10 @@ import {
 import { getErrorMessage } from '../../utils/appError';
 
 export function DutyActions(): ReactElement {
+  const navigation = useNavigation();
   const { haptics } = useAdapters();
   const showToast = useToast();
-  const dutyState = useDutyState();
+  const { dutyState, hasTripInProgress } = useDriverActivity();
   const isTrackingSuspended = useIsTrackingSuspended();
   const startBreak = useStartBreak();
   const endBreak = useEndBreak();
@@ -31,20 +31,7 @@ export function DutyActions(): ReactElement {
     mutation.mutate(undefined, { onError: (error) => showToast(getErrorMessage(error)) });
   }
 
-  if (isTrackingSuspended) {
-    return (
-      <EndDutyRow>
-        <Button
-          key="continue"
-          label="Continue duty"
-          isLoading={continueDuty.isPending}
-          onPress={() => runMutation(continueDuty)}
-          className="flex-1"
-        />
-      </EndDutyRow>
-    );
-  }
-  if (dutyState === 'break') {
+  if (dutyState === 'break' && !isTrackingSuspended) {
     return (
       <Button
         label="Resume"
@@ -55,33 +42,33 @@ export function DutyActions(): ReactElement {
       />
     );
   }
-  return (
-    <EndDutyRow>
-      {/* The key remounts the button when it replaces Continue duty, which starts its guard. */}
-      <Button
-        key="break"
-        label="Break"
-        icon="cafe"
-        variant="tonal"
-        hasDoubleTapGuard
-        isLoading={startBreak.isPending}
-        onPress={() => runMutation(startBreak)}
-        className="flex-1"
-      />
-    </EndDutyRow>
-  );
-}
 
-/** End duty, beside the button in `children`. */
-function EndDutyRow({ children }: PropsWithChildren): ReactElement {
-  const navigation = useNavigation();
-  const { dutyState, hasTripInProgress } = useDriverActivity();
   const errorCode = validateOnlineAndIdle(dutyState, hasTripInProgress);
   return (
     <View className="gap-2">
       {errorCode && <DisabledReason reason={ERROR_MESSAGES[errorCode]} />}
       <View className="flex-row gap-2.5">
-        {children}
+        {isTrackingSuspended ? (
+          <Button
+            label="Continue duty"
+            isLoading={continueDuty.isPending}
+            onPress={() => runMutation(continueDuty)}
+            className="flex-1"
+          />
+        ) : (
+          <Button
+            // The key remounts the button when it replaces Continue duty, which starts its guard.
+            key="break"
+            label="Break"
+            icon="cafe"
+            variant="tonal"
+            hasDoubleTapGuard
+            isDisabled={errorCode !== null}
+            isLoading={startBreak.isPending}
+            onPress={() => runMutation(startBreak)}
+            className="flex-1"
+          />
+        )}
         <Button
           label="End duty"
           icon="power"

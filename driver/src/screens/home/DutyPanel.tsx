@@ -5,13 +5,14 @@ import { Button } from '../../components/Button';
 import { Panel } from '../../components/Panel';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useDutySession } from '../../hooks/useDuty';
 import { DutyActions } from './DutyActions';
 import { SessionStatus } from './SessionStatus';
 
 export function DutyPanel(): ReactElement {
   return (
-    <Panel className="gap-3.5">
+    <Panel className={useIsShortScreen() ? 'gap-2' : 'gap-3.5'}>
       <DutyPanelContent />
     </Panel>
   );
