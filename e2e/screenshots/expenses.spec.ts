@@ -3,8 +3,11 @@ import { addDays } from '@amberlane/contracts';
 import { drawReceipt } from '@amberlane/dev/shared/drawReceipt';
 import sharp from 'sharp';
 import { fillFuelBill, photographBill } from '../support/expenseSteps';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import type { Office } from '../support/office';
+import { getPhoneViewport } from '../support/settings';
+
+const KEYBOARD_HEIGHT = 290;
 
 const SAMPLE_EXPENSES = [
   { type: 'fuel', amount: '120.50', decision: null },
@@ -63,6 +66,36 @@ test('Scan bill', async ({ office, phone, offDutyDriver: _offDutyDriver }) => {
   await phone.getButton('Take photo').click();
   await phone.getText('Read from photo. Please check.').waitFor();
   await phone.captureScreen('bills-form-suggested');
+  await phone.getButton(/^Bill date/).click();
+  await phone.captureScreen('bills-date-picker');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('Discard draft').click();
+  await phone.captureScreen('bills-discard');
+  await phone.getButton('Keep').click();
+  await phone.getButton('Submit bill').click();
+  await phone.getText('Bill submitted').waitFor();
+  await phone.captureScreen('bills-submitted');
+});
+
+test('Scan bill in the height that a keyboard leaves', async ({
+  page,
+  phone,
+  offDutyDriver: _offDutyDriver,
+}) => {
+  const { width, height } = getPhoneViewport();
+  await phone.openTab('Bills');
+  await photographBill(phone);
+  for (const name of ['Amount', 'Note']) {
+    const field = page.getByRole('textbox', { name });
+    await page.setViewportSize({ width, height });
+    await field.focus();
+    await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+    await expect(field).toBeInViewport({ ratio: 1 });
+    await phone.captureScreen(`keyboard-bill-${name.toLowerCase()}`);
+  }
+  await phone.getButton('Submit bill').click();
+  await expect(phone.getText('Choose fuel, parking or toll.')).toBeInViewport({ ratio: 1 });
+  await phone.captureScreen('keyboard-bill-invalid');
 });
 
 test('Scan bill with errors', async ({ consoleErrors, office, phone, offDutyDriver: _offDutyDriver }) => {

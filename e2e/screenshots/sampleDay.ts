@@ -3,6 +3,7 @@ import { addDays, MINUTE_MS } from '@amberlane/contracts';
 import type { Office } from '../support/office';
 
 export const DAY_MINUTE_COUNT = 24 * 60;
+export const LONG_NAME = 'Venkatanarasimharajuvaripeta Subramaniam Krishnamurthy';
 
 type TripValues = Partial<Parameters<Office['createTrip']>[0]>;
 
@@ -89,7 +90,7 @@ export async function createSampleDay(office: Office) {
 
   async function applyLongText() {
     await office.updateDriver(driverId, {
-      fullName: 'Venkatanarasimharajuvaripeta Subramaniam Krishnamurthy',
+      fullName: LONG_NAME,
       role: 'Senior driver and fleet coordinator',
     });
     await office.updateVehicle(vehicle.id, {

@@ -48,8 +48,6 @@ test.describe('on the channel', () => {
     await office.createVoiceClip({ senderId, senderRole: 'dispatcher', durationMs: 40_000 });
     await phone.getButton(/^Stop clip from Office/).waitFor();
     await phone.captureScreen('talk-playing');
-    await phone.openTab('Trips');
-    await phone.captureScreen('talk-speaker-bar');
   });
 
   test('Talk recording', async ({ phone }) => {

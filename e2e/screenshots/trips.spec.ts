@@ -65,19 +65,22 @@ test('a trip from start to finish', async ({ phone, office }) => {
   await phone.captureScreen('trips-offline');
 });
 
-test('the confirmation of a finished trip', async ({ phone, page, office }) => {
+test('the confirmations of a started and a finished trip', async ({ phone, page, office }) => {
   const { login, nextTrip, startSession } = await createSampleDay(office);
   await startSession();
-  await office.updateTrip(nextTrip.id, { status: 'in_progress', startedAt: new Date() });
   await phone.signIn(login);
-  await phone.getButton(/^Current trip/).click();
+  await phone.getButton(/^Next trip/).click();
+
+  // These screens are dark in both schemes and close themselves, so each is captured once.
+  await phone.getButton('Start trip').click();
+  await pressDigits(phone, nextTrip.startCode);
+  await phone.getText('Trip started').waitFor();
+  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, 'trip-code-started.png') });
+
   await phone.getButton('Finish trip').click();
-
   await pressDigits(phone, nextTrip.finishCode);
-
-  // The screen is dark in both schemes and closes itself, so it is captured once.
   await phone.getText('Trip completed').waitFor();
-  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, 'trip-code-confirmed.png') });
+  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, 'trip-code-finished.png') });
 });
 
 test('a trip that is locked, cancelled and then deleted', async ({ phone, office }) => {
