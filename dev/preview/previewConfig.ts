@@ -1,4 +1,4 @@
-import { DEV_SALON } from '../shared/devSalon';
+import { DEV_SALON } from '../common/devSalon';
 
 export interface PreviewConfig {
   apiUrl: string;

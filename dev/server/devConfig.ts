@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { type Config, parseConfig } from '@amberlane/backend/src/config/environment';
 import { getDevelopmentDatabaseUrl } from '@amberlane/backend/test/support/testDatabase';
-import { DEV_SALON } from '../shared/devSalon';
+import { DEV_SALON } from '../common/devSalon';
 import { findFreePort } from './network';
 
 const DATA_DIRECTORY = path.join(import.meta.dirname, '../../.data');

@@ -10,7 +10,7 @@ import {
 } from '@amberlane/contracts';
 import { and, desc, eq, gt, or } from 'drizzle-orm';
 import { Router } from 'express';
-import { type DevState, FACE_RESULTS, type FaceResult, type HandoverCode } from '../shared/devApi';
+import { type DevState, FACE_RESULTS, type FaceResult, type HandoverCode } from '../common/devApi';
 
 type DevDependencies = Dependencies & { faceVerifier: FakeFaceVerifier };
 

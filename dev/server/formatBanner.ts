@@ -1,4 +1,4 @@
-import { DISPATCHER_LOGIN, DRIVER_LOGINS, TEST_PASSWORD } from '../shared/testLogins';
+import { DISPATCHER_LOGIN, DRIVER_LOGINS, TEST_PASSWORD } from '../common/testLogins';
 import { SEED_CODES } from './seed/buildTrip';
 
 const SEED_LINES = [

@@ -3,7 +3,7 @@ import { createApiClient } from '@amberlane/backend/test/support/apiClient';
 import { startTestServer, type TestServer } from '@amberlane/backend/test/support/testServer';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { seedDatabase } from '../server/seed/seedDatabase';
-import { DRIVER_LOGINS, TEST_PASSWORD } from '../shared/testLogins';
+import { DRIVER_LOGINS, TEST_PASSWORD } from '../common/testLogins';
 
 const MORNING = new Date('2027-01-12T09:41+04:00');
 const NINE_DAYS_LATER = new Date('2027-01-21T15:00+04:00');

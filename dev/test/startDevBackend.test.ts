@@ -8,7 +8,7 @@ import { createTestEnvironment } from '@amberlane/backend/test/support/testSalon
 import { SERVER_TIME_HEADER } from '@amberlane/contracts';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { startDevBackend } from '../server/startDevBackend';
-import { DRIVER_LOGINS, TEST_PASSWORD } from '../shared/testLogins';
+import { DRIVER_LOGINS, TEST_PASSWORD } from '../common/testLogins';
 
 const PREVIEW_ORIGIN = 'http://localhost:8081';
 

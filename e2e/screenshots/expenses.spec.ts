@@ -1,6 +1,6 @@
 import { getSalonToday } from '@amberlane/backend/test/support/testSalon';
 import { addDays } from '@amberlane/contracts';
-import { drawReceipt } from '@amberlane/dev/shared/drawReceipt';
+import { drawReceipt } from '@amberlane/dev/common/drawReceipt';
 import sharp from 'sharp';
 import { fillFuelBill, photographBill } from '../support/expenseSteps';
 import { expect, test } from '../support/fixtures';

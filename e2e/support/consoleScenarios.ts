@@ -1,7 +1,7 @@
 import { getMinutesAgo } from '@amberlane/backend/test/support/times';
 import { MAX_CODE_ATTEMPT_COUNT } from '@amberlane/contracts';
 import { seedDatabase } from '@amberlane/dev/server/seed/seedDatabase';
-import { DRIVER_LOGINS } from '@amberlane/dev/shared/testLogins';
+import { DRIVER_LOGINS } from '@amberlane/dev/common/testLogins';
 import type { Page } from '@playwright/test';
 import type { Office } from './office';
 

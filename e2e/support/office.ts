@@ -2,7 +2,7 @@ import { TEST_SALON } from '@amberlane/backend/test/support/testSalon';
 import { startTestServer, type TestServer } from '@amberlane/backend/test/support/testServer';
 import { toLocalMoment } from '@amberlane/contracts';
 import { createDevRouter } from '@amberlane/dev/server/devRouter';
-import { DEV_SALON } from '@amberlane/dev/shared/devSalon';
+import { DEV_SALON } from '@amberlane/dev/common/devSalon';
 import express, { Router } from 'express';
 import { EXPORT_DIRECTORY } from './settings';
 

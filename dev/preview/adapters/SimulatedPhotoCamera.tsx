@@ -1,8 +1,8 @@
 import { getLocalDate } from '@amberlane/contracts';
 import type { PhotoCameraProps } from '@amberlane/driver/src/adapters/camera';
 import { type ReactNode, useImperativeHandle, useMemo } from 'react';
-import { drawPortrait } from '../../shared/drawPortrait';
-import { drawReceipt } from '../../shared/drawReceipt';
+import { drawPortrait } from '../../common/drawPortrait';
+import { drawReceipt } from '../../common/drawReceipt';
 import { previewConfig } from '../previewConfig';
 import { createJpegFile, toSvgDataUrl } from './images';
 import { Viewfinder } from './Viewfinder';

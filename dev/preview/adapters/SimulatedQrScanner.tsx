@@ -2,7 +2,7 @@ import { profileSchema } from '@amberlane/contracts';
 import type { QrScannerProps } from '@amberlane/driver/src/adapters/camera';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
-import { drawQrSticker } from '../../shared/drawQrSticker';
+import { drawQrSticker } from '../../common/drawQrSticker';
 import { fetchUnrestricted } from '../device/airplaneMode';
 import { environmentStore, OWN_QR_CODE } from '../device/environmentStore';
 import { previewConfig } from '../previewConfig';

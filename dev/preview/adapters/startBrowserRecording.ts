@@ -5,7 +5,7 @@ import {
   createWavRecording,
 } from '@amberlane/admin/src/services/captureAudio';
 import type { AudioRecorder } from '@amberlane/driver/src/adapters/audioRecorder';
-import { synthesizeChime } from '../../shared/synthesizeChime';
+import { synthesizeChime } from '../../common/synthesizeChime';
 
 /** Keeps Talk usable on a computer that has no microphone or blocks it. */
 function captureChime(maxDurationMs: number): AudioCapture {

@@ -1,5 +1,5 @@
 import type { createFakeLocationProvider } from '@amberlane/driver/test/support/fakes/createFakeLocationProvider';
-import { DRIVING_SPEED_M_PER_S, getRouteCoordinates } from '../../shared/drivingRoute';
+import { DRIVING_SPEED_M_PER_S, getRouteCoordinates } from '../../common/drivingRoute';
 import { environmentStore } from './environmentStore';
 
 const UPDATE_INTERVAL_S = 5;

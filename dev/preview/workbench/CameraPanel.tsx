@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { FaceResult } from '../../shared/devApi';
+import type { FaceResult } from '../../common/devApi';
 import { OWN_QR_CODE } from '../device/environmentStore';
 import { Panel, SelectRow } from './controls';
 import type { DeviceConnection } from './PhoneFrame';

@@ -1,6 +1,6 @@
 import { getInitials } from '@amberlane/contracts';
 import { type ReactNode, useState } from 'react';
-import { DRIVER_LOGINS, TEST_PASSWORD } from '../../shared/testLogins';
+import { DRIVER_LOGINS, TEST_PASSWORD } from '../../common/testLogins';
 import { Panel, RowText } from './controls';
 import type { DeviceConnection } from './PhoneFrame';
 

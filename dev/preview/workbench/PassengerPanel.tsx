@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { DevState } from '../../shared/devApi';
+import type { DevState } from '../../common/devApi';
 import { Panel, RowText } from './controls';
 
 const MAX_ROW_COUNT = 4;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { DevState, FaceResult } from '../../shared/devApi';
+import type { DevState, FaceResult } from '../../common/devApi';
 import { fetchUnrestricted } from '../device/airplaneMode';
 import { previewConfig } from '../previewConfig';
 

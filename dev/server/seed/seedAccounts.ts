@@ -8,7 +8,7 @@ import {
 } from '@amberlane/backend/src/models/index';
 import { hashPassword } from '@amberlane/backend/src/services/passwords';
 import { addDays } from '@amberlane/contracts';
-import { DISPATCHER_LOGIN, TEST_PASSWORD } from '../../shared/testLogins';
+import { DISPATCHER_LOGIN, TEST_PASSWORD } from '../../common/testLogins';
 import type { SeedContext } from './seedContext';
 import { createSeedId } from './seedIds';
 import { insertMediaRow } from './seedMedia';

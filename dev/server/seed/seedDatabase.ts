@@ -3,7 +3,7 @@ import type { Dependencies } from '@amberlane/backend/src/dependencies';
 import { drivers, driverVehicles } from '@amberlane/backend/src/models/index';
 import { getLocalDate } from '@amberlane/contracts';
 import { and, eq, sql } from 'drizzle-orm';
-import { DRIVER_LOGINS } from '../../shared/testLogins';
+import { DRIVER_LOGINS } from '../../common/testLogins';
 import { seedAccounts } from './seedAccounts';
 import type { SeedContext } from './seedContext';
 import { seedRecentExpenses } from './seedExpenses';

@@ -12,9 +12,9 @@ import { getMediaPath, MEDIA_URL_PREFIX, toMediaUrl } from '@amberlane/backend/s
 import { encodeWav } from '@amberlane/contracts';
 import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
-import { drawPortrait } from '../../shared/drawPortrait';
-import { drawReceipt } from '../../shared/drawReceipt';
-import { synthesizeChime } from '../../shared/synthesizeChime';
+import { drawPortrait } from '../../common/drawPortrait';
+import { drawReceipt } from '../../common/drawReceipt';
+import { synthesizeChime } from '../../common/synthesizeChime';
 import { createSeedId, isSeedId } from './seedIds';
 
 const SAMPLE_RATE_HZ = 16_000;

@@ -7,7 +7,7 @@ import {
   trips,
 } from '@amberlane/backend/src/models/index';
 import { and, eq, isNull, lt, max, notInArray, sql } from 'drizzle-orm';
-import { DRIVING_SPEED_M_PER_S, getRouteCoordinates } from '../../shared/drivingRoute';
+import { DRIVING_SPEED_M_PER_S, getRouteCoordinates } from '../../common/drivingRoute';
 import { addMinutes, type SeedContext, type SeededDriver } from './seedContext';
 import { getOdometerKm } from './seedHistory';
 import { createSeedId, isSeedId } from './seedIds';

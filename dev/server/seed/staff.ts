@@ -1,5 +1,5 @@
 import type { DutyState } from '@amberlane/contracts';
-import { DRIVER_LOGINS } from '../../shared/testLogins';
+import { DRIVER_LOGINS } from '../../common/testLogins';
 
 export interface StaffMember {
   login: { staffId: string; fullName: string };
