@@ -30,4 +30,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The default is one worker on two cores, and screen tests often wait for the backend.
+  maxWorkers: 3,
+  testTimeout: 60_000,
+};

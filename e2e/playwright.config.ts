@@ -6,6 +6,7 @@ export default defineConfig({
   projects: [
     { name: 'tests', testDir: 'tests' },
     { name: 'screenshots', testDir: 'screenshots', timeout: 180_000, use: { deviceScaleFactor: 2 } },
+    { name: 'benchmarks', testDir: 'benchmarks', timeout: 180_000 },
   ],
   tsconfig: './tsconfig.json',
   globalSetup: ['./support/exportPreview.ts', './support/consoleBuild.ts'],
