@@ -1,7 +1,8 @@
-import { addMonths, EXPENSE_STATUS_LABELS, EXPENSE_TYPE_LABELS } from '@amberlane/contracts';
+import { addDays, addMonths, EXPENSE_STATUS_LABELS, EXPENSE_TYPE_LABELS } from '@amberlane/contracts';
 import type { DriverReport } from '@amberlane/contracts/admin';
 import { stringify } from 'csv-stringify/sync';
 import { and, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
+import { type Queryable, runTransaction } from '../../config/database';
 import type { Dependencies } from '../../dependencies';
 import { drivers, expenses } from '../../models';
 import { listMonthlyStats } from '../stats';
@@ -36,62 +37,68 @@ export async function listDriverReports(dependencies: Dependencies, month: strin
   });
 }
 
-/** `headings` maps each exported property to its column heading. */
-function formatCsv<Row extends object>(rows: Row[], headings: Partial<Record<keyof Row, string>>): string {
+// Each maps an exported property to its column heading.
+const HOURS_COLUMNS = {
+  month: 'Month',
+  staffId: 'Staff ID',
+  fullName: 'Driver',
+  dutyDays: 'Duty days',
+  hours: 'Hours',
+  trips: 'Trips',
+  km: 'Kilometres',
+};
+const EXPENSE_COLUMNS = {
+  billDate: 'Bill date',
+  staffId: 'Staff ID',
+  fullName: 'Driver',
+  type: 'Type',
+  amount: 'Amount',
+  currency: 'Currency',
+  status: 'Status',
+  note: 'Note',
+  reviewerComment: 'Office comment',
+};
+
+function formatCsvHeader(columns: Record<string, string>): string {
   // Excel needs the byte order mark to read UTF-8.
-  return stringify(rows, {
-    columns: headings as Record<string, string>,
-    header: true,
-    bom: true,
-    escape_formulas: true,
-    quoted_string: true,
-  });
+  return stringify([Object.values(columns)], { bom: true, quoted_string: true });
 }
 
-export async function exportHours(dependencies: Dependencies, month: string): Promise<string> {
-  return formatCsv(await listDriverReports(dependencies, month), {
-    month: 'Month',
-    staffId: 'Staff ID',
-    fullName: 'Driver',
-    dutyDays: 'Duty days',
-    hours: 'Hours',
-    trips: 'Trips',
-    km: 'Kilometres',
-  });
+function formatCsvRows(rows: object[], columns: Record<string, string>): string {
+  return stringify(rows, { columns, escape_formulas: true, quoted_string: true });
 }
 
-export async function exportExpenses({ database }: Dependencies, month: string): Promise<string> {
+export async function exportHours(dependencies: Dependencies, month: string): Promise<Buffer> {
+  const reports = await listDriverReports(dependencies, month);
+  return Buffer.from(formatCsvHeader(HOURS_COLUMNS) + formatCsvRows(reports, HOURS_COLUMNS));
+}
+
+async function formatExpensesOfDate(queryable: Queryable, date: string): Promise<string> {
   const { billDate, type, amount, currency, status, note, reviewerComment } = expenses;
-  const rows = await database
-    .select({
-      billDate,
-      type,
-      amount,
-      currency,
-      status,
-      note,
-      reviewerComment,
-      staffId: drivers.staffId,
-      fullName: drivers.fullName,
-    })
+  const { staffId, fullName } = drivers;
+  const rows = await queryable
+    .select({ billDate, staffId, fullName, type, amount, currency, status, note, reviewerComment })
     .from(expenses)
     .innerJoin(drivers, eq(drivers.id, expenses.driverId))
-    .where(isBilledIn(month))
-    .orderBy(billDate, expenses.createdAt);
+    .where(eq(billDate, date))
+    .orderBy(expenses.createdAt);
   const labelledRows = rows.map((row) => ({
     ...row,
     type: EXPENSE_TYPE_LABELS[row.type],
     status: EXPENSE_STATUS_LABELS[row.status],
   }));
-  return formatCsv(labelledRows, {
-    billDate: 'Bill date',
-    staffId: 'Staff ID',
-    fullName: 'Driver',
-    type: 'Type',
-    amount: 'Amount',
-    currency: 'Currency',
-    status: 'Status',
-    note: 'Note',
-    reviewerComment: 'Office comment',
+  return formatCsvRows(labelledRows, EXPENSE_COLUMNS);
+}
+
+/** Reads one day at a time, because a month of row objects takes many times the memory of its CSV. */
+export function exportExpenses({ database }: Dependencies, month: string): Promise<Buffer> {
+  return runTransaction(database, async (transaction) => {
+    // One snapshot, so that an expense whose date is edited meanwhile appears exactly once.
+    await transaction.execute(sql`set transaction isolation level repeatable read`);
+    const chunks = [Buffer.from(formatCsvHeader(EXPENSE_COLUMNS))];
+    for (let date = `${month}-01`; date.startsWith(month); date = addDays(date, 1)) {
+      chunks.push(Buffer.from(await formatExpensesOfDate(transaction, date)));
+    }
+    return Buffer.concat(chunks);
   });
 }
