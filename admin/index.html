@@ -3,7 +3,8 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <link rel="icon" href="../driver/assets/logo.svg" />
+    <!-- Prevents a request for /favicon.ico until App adds the logo, which is outside Vite's root. -->
+    <link rel="icon" href="data:," />
     <title>Amberlane Office</title>
   </head>
   <body>

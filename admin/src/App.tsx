@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import logoUrl from '../../driver/assets/logo.svg';
 import { Brand } from './components/Brand';
 import { LoadError } from './components/QueryView';
 import { AccountContext, useAccountQuery, useIsSignedIn } from './hooks/useAccount';
@@ -30,5 +31,10 @@ function SignedInApp(): ReactElement {
 }
 
 export function App(): ReactElement {
-  return useIsSignedIn() ? <SignedInApp /> : <SignInPage />;
+  return (
+    <>
+      <link rel="icon" type="image/svg+xml" href={logoUrl} />
+      {useIsSignedIn() ? <SignedInApp /> : <SignInPage />}
+    </>
+  );
 }
