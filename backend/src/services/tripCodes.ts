@@ -11,7 +11,7 @@ import type { Dependencies } from '../dependencies';
 import { type CodeAttemptOutcome, tripCodeAttempts, type TripRow, trips } from '../models';
 import { type ActionContext, getActionContext, lockSession, runDriverTransaction } from './dutySessions';
 import { createIdConflictError, ServiceError } from './serviceError';
-import { hasTripInProgress, toTrip } from './trips';
+import { hasTripInProgress, lockTrip, toTrip } from './trips';
 
 export interface CodeAttempt extends TripCodeRequest {
   driverId: string;
@@ -30,10 +30,12 @@ interface Evaluation {
 }
 
 /** Also finds a trip that was the driver's before a reassignment, so that the attempt reaches the office. */
-async function lockTrip(transaction: Queryable, { driverId, tripId }: CodeAttempt): Promise<TripRow> {
-  const [trip] = await transaction.select().from(trips).where(eq(trips.id, tripId)).for('no key update');
-  if (!trip || ![trip.driverId, ...trip.previousDriverIds].includes(driverId))
-    throw new ServiceError('not_found');
+async function lockAttemptedTrip(
+  transaction: Queryable,
+  { driverId, tripId }: CodeAttempt,
+): Promise<TripRow> {
+  const trip = await lockTrip(transaction, tripId);
+  if (![trip.driverId, ...trip.previousDriverIds].includes(driverId)) throw new ServiceError('not_found');
   return trip;
 }
 
@@ -82,7 +84,7 @@ async function evaluateAttempt(
 async function applyAttempt(transaction: Queryable, attempt: CodeAttempt): Promise<AttemptResult> {
   const { codeAttemptId, driverId, tripId, action } = attempt;
   const session = await lockSession(transaction, driverId, attempt.sessionId);
-  const trip = await lockTrip(transaction, attempt);
+  const trip = await lockAttemptedTrip(transaction, attempt);
   const storedOutcome = await findStoredOutcome(transaction, attempt);
   if (storedOutcome) return { outcome: storedOutcome, trip };
   if (attempt.sessionId && !session) throw new ServiceError('not_found', { field: 'sessionId' });

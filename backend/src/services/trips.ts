@@ -51,6 +51,11 @@ export async function getTrip({ database }: Dependencies, driverId: string, trip
   return toTrip(requireFound(row));
 }
 
+export async function lockTrip(transaction: Queryable, tripId: string): Promise<TripRow> {
+  const [trip] = await transaction.select().from(trips).where(eq(trips.id, tripId)).for('no key update');
+  return requireFound(trip);
+}
+
 export async function hasTripInProgress(queryable: Queryable, driverId: string): Promise<boolean> {
   return (
     (await queryable.$count(trips, and(eq(trips.driverId, driverId), eq(trips.status, 'in_progress')))) > 0

@@ -11,7 +11,8 @@ import { and, eq } from 'drizzle-orm';
 import { type Queryable, runTransaction } from '../../config/database';
 import type { Dependencies } from '../../dependencies';
 import { drivers, type TripRow, trips } from '../../models';
-import { createConflictError, createFieldError, requireFound, ServiceError } from '../serviceError';
+import { createConflictError, createFieldError, ServiceError } from '../serviceError';
+import { lockTrip } from '../trips';
 import { type OverrideContext, runOverride } from './overrides';
 import { getAdminTrip } from './tripQueries';
 
@@ -48,11 +49,6 @@ async function requireActiveDriver(queryable: Queryable, driverId: string): Prom
     and(eq(drivers.id, driverId), eq(drivers.active, true)),
   );
   if (driverCount === 0) throw createFieldError('driverId', 'Choose an active driver');
-}
-
-async function lockTrip(transaction: Queryable, tripId: string): Promise<TripRow> {
-  const [trip] = await transaction.select().from(trips).where(eq(trips.id, tripId)).for('no key update');
-  return requireFound(trip);
 }
 
 function requireOpenTrip({ status }: TripRow): void {
