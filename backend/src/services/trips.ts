@@ -147,11 +147,11 @@ export async function listTrips(
   const firstPageKey = [isDescending ? 'infinity' : '-infinity', NIL_ID];
   const [cursorTime, cursorId] = cursor ? parseCursor(timeSortKeySchema, cursor) : firstPageKey;
   const rows = await getPageStatements(database)[scope].execute({
-    ...getTodayWindow(Date.now(), config.salon.timeZone),
     driverId,
     cursorTime,
     cursorId,
     rowCount: limit + 1,
+    ...getTodayWindow(Date.now(), config.salon.timeZone),
   });
   return createPage(rows, {
     limit,

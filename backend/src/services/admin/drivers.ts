@@ -37,15 +37,15 @@ export async function listDrivers({ database }: Dependencies, driverId?: string)
     orderBy: (driver, { desc }) => [desc(driver.active), driver.fullName],
   });
   return rows.map((row) => ({
-    ...toDriver(
-      row,
-      row.assignments.map(({ vehicleId }) => ({ id: vehicleId })),
-    ),
     documents: row.documents,
     enrolmentPhotos: row.enrolmentPhotos.map(({ mediaFileId }) => ({
       id: mediaFileId,
       url: toMediaUrl(mediaFileId),
     })),
+    ...toDriver(
+      row,
+      row.assignments.map(({ vehicleId }) => ({ id: vehicleId })),
+    ),
   }));
 }
 

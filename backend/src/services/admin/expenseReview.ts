@@ -31,9 +31,9 @@ export async function listAdminExpenses(
     limit,
     getSortKey: ({ expense }) => [expense.createdAt.toISOString(), expense.id],
     toItem: ({ expense, ...joinedFields }) => ({
+      editedAt: expense.editedAt?.toISOString() ?? null,
       ...toExpense(expense),
       ...joinedFields,
-      editedAt: expense.editedAt?.toISOString() ?? null,
     }),
   });
 }

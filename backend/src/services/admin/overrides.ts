@@ -46,9 +46,9 @@ export async function listOverrides(
     limit,
     getSortKey: ({ override }) => [override.createdAt.toISOString(), override.id],
     toItem: ({ override: { dispatcherId, createdAt, ...override }, dispatcherName }) => ({
-      ...override,
       dispatcherName,
       createdAt: createdAt.toISOString(),
+      ...override,
     }),
   });
 }

@@ -32,7 +32,7 @@ export async function listDriverReports(dependencies: Dependencies, month: strin
     const { driver, approvedTotal } = row;
     const hasFigures = stats.dutyDays > 0 || stats.trips > 0 || Number(approvedTotal) > 0;
     return driver.active || hasFigures
-      ? { ...stats, fullName: driver.fullName, staffId: driver.staffId, approvedTotal }
+      ? { fullName: driver.fullName, staffId: driver.staffId, approvedTotal, ...stats }
       : [];
   });
 }

@@ -47,8 +47,8 @@ export async function getTodayOverview({ config, database }: Dependencies): Prom
     database.$count(expenses, eq(expenses.status, 'submitted')),
   ]);
   const drivers = driverResult.rows.map(({ state, ...driver }) => ({
-    ...driver,
     dutyState: getDutyState(state && { state }),
+    ...driver,
   }));
   return { drivers, alerts, ...getFirstRow(tripCounts), submittedExpenseCount };
 }

@@ -21,16 +21,17 @@ const IS_CONFIRMED_OFFLINE = sql<boolean>`exists (
 
 function toAdminTrip({
   trip,
-  ...joinedFields
+  driverName,
+  isConfirmedOffline,
 }: {
   trip: TripRow;
   driverName: string;
   isConfirmedOffline: boolean;
 }): AdminTrip {
   return {
-    ...joinedFields,
     id: trip.id,
     driverId: trip.driverId,
+    driverName,
     scheduledAt: trip.scheduledAt.toISOString(),
     pickup: {
       area: trip.pickupArea ?? '',
@@ -49,6 +50,7 @@ function toAdminTrip({
     startedAt: trip.startedAt?.toISOString() ?? null,
     finishedAt: trip.finishedAt?.toISOString() ?? null,
     codeAttempts: trip.codeAttempts,
+    isConfirmedOffline,
   };
 }
 
