@@ -1,10 +1,11 @@
 import { build } from 'esbuild';
 
 await build({
-  // The workers are loaded by a path relative to server.js, so all three files share one directory.
+  // The workers are loaded by a path relative to server.js, so all files share one directory.
   entryPoints: {
     server: 'src/server.ts',
     faceWorker: 'src/workers/face/faceWorker.ts',
+    photoWorker: 'src/workers/photo/photoWorker.ts',
     receiptWorker: 'src/workers/receipt/receiptWorker.ts',
   },
   outdir: 'dist',

@@ -7,6 +7,7 @@ import type { ServerOptions } from 'socket.io';
 import { ConfigurationError } from './config/environment';
 import type { Dependencies } from './dependencies';
 import { attachRealtime } from './realtime/socketServer';
+import { getUploadDirectory } from './services/mediaStorage';
 
 /** Longer than a reverse proxy's idle timeout, so that the proxy never reuses a closing connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
@@ -23,6 +24,7 @@ export interface RunningServer {
 async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
   try {
     await mkdir(mediaDirectory, { recursive: true });
+    await mkdir(getUploadDirectory(mediaDirectory), { recursive: true, mode: 0o700 });
     await access(mediaDirectory, constants.W_OK);
   } catch (error) {
     throw new ConfigurationError(`MEDIA_DIRECTORY must be a writable directory (${String(error)}).`);

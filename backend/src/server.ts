@@ -7,17 +7,20 @@ import { closeDependencies, type Dependencies } from './dependencies';
 import { startHttpServer } from './httpServer';
 import { migrateDatabase } from './migrate';
 import { startScheduledJobs } from './scheduledJobs';
-import { prepareEnrolments } from './services/enrolments';
+import { createFeatureStore, prepareEnrolments } from './services/enrolments';
 import { createFaceVerifier } from './workers/face/createFaceVerifier';
+import { createPhotoNormalizer } from './workers/photo/createPhotoNormalizer';
 import { createReceiptReader } from './workers/receipt/createReceiptReader';
 
 function createDependencies(config: Config): Dependencies {
   const logger = createLogger();
+  const database = createDatabase(config.databaseUrl, logger);
   return {
     config,
     logger,
-    database: createDatabase(config.databaseUrl, logger),
-    faceVerifier: createFaceVerifier(),
+    database,
+    faceVerifier: createFaceVerifier(createFeatureStore(database)),
+    photoNormalizer: createPhotoNormalizer(),
     receiptReader: createReceiptReader({ country: config.salon.country }),
   };
 }

@@ -4,6 +4,7 @@ import type { Config } from '@amberlane/backend/src/config/environment';
 import { createLogger } from '@amberlane/backend/src/config/logger';
 import { closeDependencies } from '@amberlane/backend/src/dependencies';
 import { startHttpServer } from '@amberlane/backend/src/httpServer';
+import { createPhotoNormalizer } from '@amberlane/backend/src/workers/photo/createPhotoNormalizer';
 import { createReceiptReader } from '@amberlane/backend/src/workers/receipt/createReceiptReader';
 import { createFakeFaceVerifier } from '@amberlane/backend/test/support/fakeFaceVerifier';
 import { SERVER_TIME_HEADER } from '@amberlane/contracts';
@@ -29,6 +30,7 @@ export async function startDevBackend(config: Config, previewOrigins?: string[])
     logger,
     database: createDatabase(config.databaseUrl, logger),
     faceVerifier: createFakeFaceVerifier(),
+    photoNormalizer: createPhotoNormalizer(),
     receiptReader: createReceiptReader({ country: config.salon.country }),
   };
   const isSeeded = await seedDatabase(dependencies, new Date());

@@ -155,7 +155,7 @@ describe('seedDatabase', () => {
   it('restores a deleted media directory', async () => {
     const { mediaDirectory } = server.config;
     await seedDatabase(server, MORNING);
-    const expectedFileNames = await readdir(mediaDirectory);
+    const expectedFileNames = (await readdir(mediaDirectory)).filter((name) => name !== 'incoming');
     await rm(mediaDirectory, { recursive: true });
 
     await seedDatabase(server, MORNING);

@@ -1,6 +1,6 @@
 import { FACE_CHECK_STATUSES, FACE_FAILURE_REASONS } from '@amberlane/contracts';
 import { sql } from 'drizzle-orm';
-import { check, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, doublePrecision, index, integer, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
 import { drivers } from './accounts';
 import { createInstantColumn, isOneOf } from './columns';
 import { mediaFiles } from './media';
@@ -19,6 +19,14 @@ export const enrolmentPhotos = pgTable(
   },
   (table) => [index('enrolment_photos_driver_index').on(table.driverId)],
 );
+
+/** The face model's output for an enrolment photo. A migration that changes the model must empty this table. */
+export const enrolmentFeatures = pgTable('enrolment_features', {
+  mediaFileId: uuid()
+    .primaryKey()
+    .references(() => enrolmentPhotos.mediaFileId, { onDelete: 'cascade' }),
+  features: real().array().notNull(),
+});
 
 export const faceChecks = pgTable(
   'face_checks',

@@ -2,7 +2,8 @@ import { breakRequestSchema, endDutyRequestSchema, startDutyRequestSchema } from
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { limitRequestsPerMinute } from '../middleware/rateLimits';
-import { parseIdParameter, readUploadedFile } from '../middleware/requestParsing';
+import { parseIdParameter } from '../middleware/requestParsing';
+import { createUploadHandler } from '../middleware/uploads';
 import { applyBreakAction, endDuty, startDuty } from '../services/duty';
 import { getCurrentDuty } from '../services/dutySessions';
 import { findLatestFaceCheck, getFaceCheck, startFaceCheck } from '../services/faceChecks';
@@ -32,10 +33,13 @@ export function createDutyRouter(dependencies: Dependencies): Router {
     response.json(await endDuty(dependencies, response.locals.account.id, body));
   });
 
-  router.post('/face', limitRequestsPerMinute(MAX_SELFIES_PER_MINUTE), async (request, response) => {
-    const photo = await readUploadedFile(request, response);
-    response.status(201).json(await startFaceCheck(dependencies, response.locals.account.id, photo));
-  });
+  router.post(
+    '/face',
+    limitRequestsPerMinute(MAX_SELFIES_PER_MINUTE),
+    createUploadHandler(dependencies.config, ({ uploadPath, account }) =>
+      startFaceCheck(dependencies, account.id, uploadPath),
+    ),
+  );
 
   router.get('/face/latest', async (_request, response) => {
     response.json({ faceCheck: await findLatestFaceCheck(dependencies, response.locals.account.id) });

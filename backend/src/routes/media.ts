@@ -2,7 +2,8 @@ import { uploadRequestSchema } from '@amberlane/contracts';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { limitRequestsPerMinute } from '../middleware/rateLimits';
-import { parseIdParameter, readUploadedFile } from '../middleware/requestParsing';
+import { parseIdParameter } from '../middleware/requestParsing';
+import { createUploadHandler } from '../middleware/uploads';
 import { authorizeDownload, uploadMedia } from '../services/media';
 import { parseInput } from '../services/serviceError';
 
@@ -11,11 +12,14 @@ export const MAX_UPLOADS_PER_MINUTE = 120;
 export function createMediaRouter(dependencies: Dependencies): Router {
   const router = Router();
 
-  router.post('/', limitRequestsPerMinute(MAX_UPLOADS_PER_MINUTE), async (request, response) => {
-    const content = await readUploadedFile(request, response);
-    const { kind } = parseInput(uploadRequestSchema, request.body);
-    response.status(201).json(await uploadMedia(dependencies, response.locals.account, kind, content));
-  });
+  router.post(
+    '/',
+    limitRequestsPerMinute(MAX_UPLOADS_PER_MINUTE),
+    createUploadHandler(dependencies.config, ({ uploadPath, account, request }) => {
+      const { kind } = parseInput(uploadRequestSchema, request.body);
+      return uploadMedia(dependencies, account, kind, uploadPath);
+    }),
+  );
 
   router.get('/:id', async (request, response) => {
     const media = await authorizeDownload(dependencies, response.locals.account, parseIdParameter(request));

@@ -1,4 +1,5 @@
-import { rm } from 'node:fs/promises';
+import { readdir, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
 import { DAY_MS } from '@amberlane/contracts';
 import { and, eq, inArray, isNotNull, lt, notExists, or, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
@@ -14,9 +15,10 @@ import {
   mediaFiles,
   voiceClips,
 } from '../models';
-import { getMediaPath, MEDIA_URL_PREFIX } from './mediaStorage';
+import { getMediaPath, getUploadDirectory, MEDIA_URL_PREFIX } from './mediaStorage';
 
 const UNREFERENCED_MEDIA_RETENTION_DAYS = 7;
+const INTERRUPTED_UPLOAD_RETENTION_DAYS = 1;
 
 /** Every column that can hold a media URL. A file that only an unlisted column references gets removed. */
 const MEDIA_URL_COLUMNS: PgColumn[] = [
@@ -77,6 +79,18 @@ async function removeRecordsBefore(database: Database, cutoff: Date): Promise<vo
     .where(and(lt(dutySessions.startedAt, cutoff), isNotNull(dutySessions.faceSelfieUrl)));
 }
 
+/** A request removes its own temporary file, unless the process is killed first. */
+async function removeInterruptedUploads(mediaDirectory: string): Promise<void> {
+  const uploadDirectory = getUploadDirectory(mediaDirectory);
+  for (const fileName of await readdir(uploadDirectory)) {
+    const uploadPath = path.join(uploadDirectory, fileName);
+    // A request that ends meanwhile has moved its file.
+    const stats = await stat(uploadPath).catch(() => undefined);
+    if (stats && stats.mtime < getCutoff(INTERRUPTED_UPLOAD_RETENTION_DAYS))
+      await rm(uploadPath, { force: true });
+  }
+}
+
 export async function removeExpiredData(dependencies: Dependencies): Promise<void> {
   const { config, database, logger } = dependencies;
   const retentionCutoff = config.retentionDays ? getCutoff(config.retentionDays) : undefined;
@@ -88,5 +102,6 @@ export async function removeExpiredData(dependencies: Dependencies): Promise<voi
       and(inArray(mediaFiles.kind, ['selfie', 'voice_clip']), lt(mediaFiles.createdAt, retentionCutoff)),
   );
   const removedFileCount = await removeUnreferencedMedia(dependencies, isExpired);
+  await removeInterruptedUploads(config.mediaDirectory);
   logger.info({ removedFileCount, retentionCutoff }, 'Removed expired data');
 }

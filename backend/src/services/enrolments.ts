@@ -1,8 +1,30 @@
+import path from 'node:path';
 import { eq, sql } from 'drizzle-orm';
+import type { Database } from '../config/database';
 import type { Dependencies } from '../dependencies';
-import { drivers, enrolmentPhotos } from '../models';
-import type { Enrolment } from '../workers/face/faceVerifier';
+import { drivers, enrolmentFeatures, enrolmentPhotos } from '../models';
+import type { Enrolment, FeatureStore } from '../workers/face/faceVerifier';
 import { getMediaPath } from './mediaStorage';
+
+/** The name of a photo's file is its media id. */
+export function createFeatureStore(database: Database): FeatureStore {
+  return {
+    async findFeatures(photoPath) {
+      const [row] = await database
+        .select()
+        .from(enrolmentFeatures)
+        .where(eq(enrolmentFeatures.mediaFileId, path.basename(photoPath)));
+      return row && Float32Array.from(row.features);
+    },
+
+    async saveFeatures(photoPath, features) {
+      await database
+        .insert(enrolmentFeatures)
+        .values({ mediaFileId: path.basename(photoPath), features: [...features] })
+        .onConflictDoNothing();
+    },
+  };
+}
 
 /** Lists the active drivers who have at least one enrolment photo. */
 export async function listEnrolments({ config, database }: Dependencies): Promise<Enrolment[]> {

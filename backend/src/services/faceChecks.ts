@@ -124,10 +124,10 @@ async function resolveCheck(
 export async function startFaceCheck(
   dependencies: Dependencies,
   driverId: string,
-  photo: Buffer,
+  uploadPath: string,
 ): Promise<FaceCheck> {
   const { config, database } = dependencies;
-  const selfie = await storeMedia(dependencies, driverId, 'selfie', photo);
+  const selfie = await storeMedia(dependencies, driverId, 'selfie', uploadPath);
   const check = await runDriverTransaction(database, driverId, async (transaction) => {
     const attemptNumber = countUsedAttempts(await findCheck(transaction, driverId)) + 1;
     if (attemptNumber > MAX_FACE_ATTEMPT_COUNT) throw new ServiceError('face_check_locked');

@@ -4,28 +4,29 @@ import { type Database, getFirstRow, memoize, type Queryable } from '../config/d
 import type { Dependencies } from '../dependencies';
 import { type MediaFileRow, mediaFiles, type MediaKind, voiceClips } from '../models';
 import { requireChannelAccess } from './channel';
-import { inspectAudio, normalizePhoto } from './mediaFormats';
-import { toMediaId, toMediaUrl, writeMediaFile } from './mediaStorage';
+import { convertPhoto, inspectAudio } from './mediaFormats';
+import { moveUploadToMedia, toMediaId, toMediaUrl } from './mediaStorage';
 import { requireFound, ServiceError } from './serviceError';
 import type { Account } from './tokens';
 
 export async function storeMedia(
-  { config, database }: Dependencies,
+  dependencies: Dependencies,
   ownerId: string,
   kind: MediaKind,
-  upload: Buffer,
+  uploadPath: string,
 ): Promise<MediaFileRow> {
-  const { content, ...format } = await (kind === 'voice_clip'
-    ? inspectAudio(upload)
-    : normalizePhoto(upload));
-  // The row comes first, so that the cleanup job also finds a file that a crash left incomplete.
+  const { config, database } = dependencies;
+  const format = await (kind === 'voice_clip'
+    ? inspectAudio(uploadPath)
+    : convertPhoto(dependencies, uploadPath));
+  // The row comes first, so that a crash leaves no file that the cleanup job cannot find.
   const media = getFirstRow(
     await database
       .insert(mediaFiles)
       .values({ kind, ownerId, ...format })
       .returning(),
   );
-  await writeMediaFile(config.mediaDirectory, media.id, content);
+  await moveUploadToMedia(uploadPath, config.mediaDirectory, media.id);
   return media;
 }
 
@@ -33,10 +34,10 @@ export async function uploadMedia(
   dependencies: Dependencies,
   account: Account,
   kind: UploadKind,
-  upload: Buffer,
+  uploadPath: string,
 ): Promise<UploadResponse> {
   if (kind === 'voice_clip') await requireChannelAccess(dependencies, account);
-  const media = await storeMedia(dependencies, account.id, kind, upload);
+  const media = await storeMedia(dependencies, account.id, kind, uploadPath);
   return { url: toMediaUrl(media.id) };
 }
 

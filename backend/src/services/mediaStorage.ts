@@ -1,4 +1,4 @@
-import { open, writeFile } from 'node:fs/promises';
+import { chmod, open, rename } from 'node:fs/promises';
 import path from 'node:path';
 
 export const MEDIA_URL_PREFIX = '/media/';
@@ -15,15 +15,25 @@ export function getMediaPath(mediaDirectory: string, mediaId: string): string {
   return path.join(mediaDirectory, mediaId);
 }
 
+/** Holds each upload until it is validated. It is inside `mediaDirectory`, so that a move is a rename. */
+export function getUploadDirectory(mediaDirectory: string): string {
+  return path.join(mediaDirectory, 'incoming');
+}
+
+async function flushToDisk(entryPath: string, flags: 'r' | 'r+'): Promise<void> {
+  const handle = await open(entryPath, flags);
+  await handle.sync().finally(() => handle.close());
+}
+
 /** Resolves once the content and its directory entry would survive a power failure. */
-export async function writeMediaFile(
+export async function moveUploadToMedia(
+  uploadPath: string,
   mediaDirectory: string,
   mediaId: string,
-  content: Buffer,
 ): Promise<void> {
-  await writeFile(getMediaPath(mediaDirectory, mediaId), content, { mode: 0o640, flush: true });
+  await chmod(uploadPath, 0o640);
+  await flushToDisk(uploadPath, 'r+');
+  await rename(uploadPath, getMediaPath(mediaDirectory, mediaId));
   // Windows cannot fsync a directory; NTFS journals the entry instead.
-  if (process.platform === 'win32') return;
-  const directory = await open(mediaDirectory);
-  await directory.sync().finally(() => directory.close());
+  if (process.platform !== 'win32') await flushToDisk(mediaDirectory, 'r');
 }

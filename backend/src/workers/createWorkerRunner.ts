@@ -3,8 +3,6 @@ import { Tinypool } from 'tinypool';
 export interface WorkerRunnerOptions {
   /** The worker module with a `.js` extension: its name in the bundle, which tsx maps to the `.ts` source. */
   moduleUrl: URL;
-  /** Unlike a thread, a process releases all native memory on exit, and its crash cannot abort the server. */
-  runtime: 'worker_threads' | 'child_process';
   /** Starts when the task leaves the queue, and includes loading the module in a new worker. */
   taskTimeoutMs: number;
   /** The limit on queued and running tasks together. */
@@ -30,10 +28,9 @@ export interface WorkerRunner<Tasks extends TaskModule<Tasks>> {
   close(): Promise<void>;
 }
 
-/** Runs the exported functions of a module in one worker, one task at a time. */
+/** Runs the exported functions of a module in one worker process, one task at a time. */
 export function createWorkerRunner<Tasks extends TaskModule<Tasks>>({
   moduleUrl,
-  runtime,
   taskTimeoutMs,
   maxPendingTaskCount,
   maxTaskCountPerWorker = Infinity,
@@ -41,7 +38,8 @@ export function createWorkerRunner<Tasks extends TaskModule<Tasks>>({
   environment = {},
 }: WorkerRunnerOptions): WorkerRunner<Tasks> {
   const pool = new Tinypool({
-    runtime,
+    // Unlike a thread, a process releases all native memory on exit, and its crash cannot abort the server.
+    runtime: 'child_process',
     serialization: 'advanced',
     minThreads: idleTimeoutMs === undefined ? 1 : 0,
     maxThreads: 1,

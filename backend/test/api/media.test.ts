@@ -1,16 +1,17 @@
-import { readFile, rm } from 'node:fs/promises';
+import { readdir, readFile, rm } from 'node:fs/promises';
 import { MAX_UPLOAD_BYTES } from '@amberlane/contracts';
 import sharp from 'sharp';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { MAX_UPLOADS_PER_MINUTE } from '../../src/routes/media';
-import { getMediaPath, toMediaId } from '../../src/services/mediaStorage';
+import { getMediaPath, getUploadDirectory, toMediaId } from '../../src/services/mediaStorage';
 import { runConcurrently } from '../support/concurrency';
 import { createJpeg, createWav } from '../support/mediaSamples';
+import { startPartialUpload } from '../support/partialUpload';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(server.close);
-const { client, driver } = await server.createOnDutyDriver();
+const { client, driver, token } = await server.createOnDutyDriver();
 
 function uploadPhoto(content: Buffer) {
   return client.uploadFile('/media', content, { kind: 'expense_photo' });
@@ -83,6 +84,14 @@ describe('POST /media with a photo', async () => {
     expect(response).toMatchObject({ status: 413, body: { code: 'image_too_large' } });
   });
 
+  it('answers 503 when the photo worker fails', async () => {
+    vi.spyOn(server.photoNormalizer, 'normalizePhoto').mockRejectedValueOnce(new Error('worker exited'));
+
+    const response = await uploadPhoto(await createJpeg());
+
+    expect(response).toMatchObject({ status: 503, body: { code: 'service_unavailable' } });
+  });
+
   it('does not let a driver upload an enrolment photo', async () => {
     const response = await client.uploadFile('/media', await createJpeg(), { kind: 'enrolment_photo' });
 
@@ -147,6 +156,31 @@ describe('POST /media with a clip', async () => {
     const response = await offDuty.client.uploadFile('/media', createWav(), { kind: 'voice_clip' });
 
     expect(response).toMatchObject({ status: 403, body: { code: 'not_on_duty' } });
+  });
+});
+
+describe('the temporary file of an upload', async () => {
+  function listTemporaryFiles() {
+    return readdir(getUploadDirectory(server.config.mediaDirectory));
+  }
+
+  it.each([
+    ['a stored photo', await createJpeg()],
+    ['an invalid photo', Buffer.from('not a photo')],
+    ['an oversized file', Buffer.alloc(MAX_UPLOAD_BYTES + 1)],
+  ])('is removed after %s', async (_name, content) => {
+    await uploadPhoto(content);
+
+    await expect.poll(listTemporaryFiles).toEqual([]);
+  });
+
+  it('is removed when the client disconnects', async () => {
+    const request = await startPartialUpload(`${server.url}/media`, token);
+    await expect.poll(listTemporaryFiles).toHaveLength(1);
+
+    request.destroy();
+
+    await expect.poll(listTemporaryFiles).toEqual([]);
   });
 });
 

@@ -1,7 +1,10 @@
 import { existsSync } from 'node:fs';
+import { utimes, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
 import type { MediaKind } from '../../src/models';
 import { removeExpiredData } from '../../src/services/cleanup';
+import { getUploadDirectory } from '../../src/services/mediaStorage';
 import { startTestServer } from '../support/testServer';
 import { getDaysAgo } from '../support/times';
 
@@ -148,5 +151,20 @@ describe('removeExpiredData with RETENTION_DAYS 3', () => {
     expect(await server.runSql('select recorded_at from location_points')).toEqual([
       { recorded_at: recordedAt },
     ]);
+  });
+});
+
+describe('the temporary file of an upload', () => {
+  it.each([
+    { outcome: 'stays', ageDays: 0, isKept: true },
+    { outcome: 'is removed', ageDays: 2, isKept: false },
+  ])('$outcome after $ageDays days', async ({ ageDays, isKept }) => {
+    const uploadPath = path.join(getUploadDirectory(server.config.mediaDirectory), 'interrupted');
+    await writeFile(uploadPath, 'partial content');
+    await utimes(uploadPath, getDaysAgo(ageDays), getDaysAgo(ageDays));
+
+    await removeExpiredData(server);
+
+    expect(existsSync(uploadPath)).toBe(isKept);
   });
 });

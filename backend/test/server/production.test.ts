@@ -3,7 +3,6 @@ import { request as createHttpRequest } from 'node:http';
 import { FACE_CHECK_TIMEOUT_MS, OFFICE_MEMBER_ID } from '@amberlane/contracts';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { getFirstRow } from '../../src/config/database';
-import { normalizePhoto } from '../../src/services/mediaFormats';
 import { createApiClient } from '../support/apiClient';
 import { connectClipSender } from '../support/clipSender';
 import { runConcurrently } from '../support/concurrency';
@@ -188,7 +187,7 @@ describe('after SIGKILL during requests', () => {
     expect(await countDriverRows(server, driverId, insertedTable)).toBe(1);
   });
 
-  it('nothing remains of a partly received upload', async () => {
+  it('a partly received upload is not stored', async () => {
     const selfiesSql = `select from media_files where owner_id = $1 and kind = 'selfie'`;
 
     expect(await server.runSql(selfiesSql, [interrupted.uploaderId])).toEqual([]);
@@ -218,13 +217,14 @@ describe('after SIGKILL at the first of 20 responses', () => {
   it('every acknowledged upload is complete', async () => {
     const { client, token } = await server.createOffDutyDriver();
     const photo = await createJpeg();
+    const { body: reference } = await client.uploadFile('/media', photo, { kind: 'expense_photo' });
+    const { content: expectedContent } = await client.get(reference.url);
 
     const responses = await killAtFirstResponse((baseUrl) =>
       createApiClient(baseUrl, token).uploadFile('/media', photo, { kind: 'expense_photo' }),
     );
 
     const downloads = await Promise.all(responses.map(({ body }) => client.get(body.url)));
-    const { content: expectedContent } = await normalizePhoto(photo);
     expect(downloads).not.toHaveLength(0);
     expect(downloads.filter(({ content }) => !content.equals(expectedContent))).toEqual([]);
   });

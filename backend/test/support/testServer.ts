@@ -10,6 +10,7 @@ import { parseConfig } from '../../src/config/environment';
 import { createLogger } from '../../src/config/logger';
 import { closeDependencies } from '../../src/dependencies';
 import { startHttpServer } from '../../src/httpServer';
+import { createPhotoNormalizer } from '../../src/workers/photo/createPhotoNormalizer';
 import { createApiClient } from './apiClient';
 import { createFactories } from './factories';
 import { createFakeFaceVerifier } from './fakeFaceVerifier';
@@ -27,7 +28,7 @@ export interface TestServerOptions {
   logger?: Logger;
 }
 
-/** Starts the real backend with fake workers, on a throwaway database and a free loopback port. */
+/** Starts the real backend with a fake face verifier and receipt reader, on a throwaway database and a free loopback port. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const { middleware = [], socketOptions, logger = createLogger('error') } = options;
   const testDatabase = await createTestDatabase();
@@ -39,6 +40,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     database: createDatabase(config.databaseUrl, logger),
     logger,
     faceVerifier: createFakeFaceVerifier(),
+    photoNormalizer: createPhotoNormalizer(),
     receiptReader: createFakeReceiptReader(),
   };
   const app = express().use([...middleware, createApp(dependencies)]);

@@ -1,12 +1,13 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createFaceVerifier } from '../../src/workers/face/createFaceVerifier';
 import MEAN_FEATURES from '../../src/workers/face/meanFeatures.json';
+import { createMemoryFeatureStore } from '../support/memoryFeatureStore';
 
 const UNREADABLE_PATH = 'unreadable.jpg';
 const FACELESS_PATH = 'faceless.jpg';
 
 /** The embedding of a photo in directory `N/` is the unit vector on axis N. */
-function createVerifierWithFakeAnalyzer() {
+function createVerifierWithFakeAnalyzer(featureStore = createMemoryFeatureStore()) {
   const analyzePhoto = vi.fn(async (photoPath: string) => {
     if (photoPath === UNREADABLE_PATH) throw new Error('decode error');
     if (photoPath === FACELESS_PATH) return { problem: 'no_face' as const };
@@ -15,7 +16,7 @@ function createVerifierWithFakeAnalyzer() {
       features: Float32Array.from(MEAN_FEATURES, (mean, index) => (index === axis ? mean + 1 : mean)),
     };
   });
-  return { verifier: createFaceVerifier({ analyzePhoto, close: vi.fn() }), analyzePhoto };
+  return { verifier: createFaceVerifier(featureStore, { analyzePhoto, close: vi.fn() }), analyzePhoto };
 }
 
 function createEnrolment(driverId: string, photoPaths = [`${driverId}/a.jpg`, `${driverId}/b.jpg`]) {
@@ -88,6 +89,16 @@ describe('verifySelfie', () => {
     expect(analyzePhoto).toHaveBeenCalledExactlyOnceWith('0/selfie.jpg');
   });
 
+  it('analyzes only the selfie after a restart', async () => {
+    const featureStore = createMemoryFeatureStore();
+    await createVerifierWithFakeAnalyzer(featureStore).verifier.verifySelfie(createRequest());
+    const { verifier, analyzePhoto } = createVerifierWithFakeAnalyzer(featureStore);
+
+    await verifier.verifySelfie(createRequest());
+
+    expect(analyzePhoto).toHaveBeenCalledExactlyOnceWith('0/selfie.jpg');
+  });
+
   it('retries an enrolment photo whose analysis failed', async () => {
     const { verifier, analyzePhoto } = createVerifierWithFakeAnalyzer();
     const enrolments = [createEnrolment('0', ['0/a.jpg'])];
@@ -104,19 +115,13 @@ describe('prepareEnrolments', () => {
   it('queues at most one photo ahead of a selfie', async () => {
     const { verifier, analyzePhoto } = createVerifierWithFakeAnalyzer();
     const enrolments = [createEnrolment('0'), createEnrolment('1')];
+    analyzePhoto.mockReturnValue(new Promise(() => undefined));
+    void verifier.prepareEnrolments(enrolments);
+    await new Promise(setImmediate);
 
-    await Promise.all([
-      verifier.prepareEnrolments(enrolments),
-      verifier.verifySelfie(createRequest(enrolments)),
-    ]);
+    void verifier.verifySelfie(createRequest(enrolments));
 
-    expect(analyzePhoto.mock.calls.flat()).toEqual([
-      '0/a.jpg',
-      '0/selfie.jpg',
-      '0/b.jpg',
-      '1/a.jpg',
-      '1/b.jpg',
-    ]);
+    expect(analyzePhoto.mock.calls.flat()).toEqual(['0/a.jpg', '0/selfie.jpg']);
   });
 
   it('rejects with the path and cause of every unusable photo', async () => {

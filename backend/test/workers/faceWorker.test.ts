@@ -5,13 +5,14 @@ import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
 import { createFaceVerifier } from '../../src/workers/face/createFaceVerifier';
+import { createMemoryFeatureStore } from '../support/memoryFeatureStore';
 import { createSamplePhoto } from '../support/samplePhotos';
 
 const photoDirectory = await mkdtemp(path.join(tmpdir(), 'amberlane-faces-'));
 const driverPhoto = await createSamplePhoto('samePerson');
 const strangerPhoto = await createSamplePhoto('otherPerson');
 const enrolmentPath = await writePhoto(sharp(await createSamplePhoto('enrolment')));
-const verifier = createFaceVerifier();
+const verifier = createFaceVerifier(createMemoryFeatureStore());
 
 async function writePhoto(image: Sharp) {
   const photoPath = path.join(photoDirectory, `${randomUUID()}.jpg`);

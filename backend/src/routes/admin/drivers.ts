@@ -7,7 +7,8 @@ import {
 } from '@amberlane/contracts/admin';
 import { Router } from 'express';
 import type { Dependencies } from '../../dependencies';
-import { parseIdParameter, readUploadedFile } from '../../middleware/requestParsing';
+import { parseIdParameter } from '../../middleware/requestParsing';
+import { createUploadHandler } from '../../middleware/uploads';
 import { createDocument, deleteDocument, updateDocument } from '../../services/admin/documents';
 import {
   createDriver,
@@ -52,10 +53,12 @@ export function createDriverRouter(dependencies: Dependencies): Router {
     createOverrideHandler(dependencies, overrideRequestSchema, enableDriver),
   );
 
-  router.post('/drivers/:id/photos', async (request, response) => {
-    const photo = await readUploadedFile(request, response);
-    response.status(201).json(await addEnrolmentPhoto(dependencies, parseIdParameter(request), photo));
-  });
+  router.post(
+    '/drivers/:id/photos',
+    createUploadHandler(dependencies.config, ({ uploadPath, request }) =>
+      addEnrolmentPhoto(dependencies, parseIdParameter(request), uploadPath),
+    ),
+  );
 
   router.delete('/enrolment-photos/:id', async (request, response) => {
     await deleteEnrolmentPhoto(dependencies, parseIdParameter(request));

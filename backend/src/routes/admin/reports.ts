@@ -18,8 +18,10 @@ export function createReportRouter(dependencies: Dependencies): Router {
   for (const [name, exportCsv] of Object.entries(CSV_EXPORTS)) {
     router.get(`/${name}.csv`, async (request, response) => {
       const { month } = parseInput(statsQuerySchema, request.query);
-      const csv = await exportCsv(dependencies, month);
-      response.attachment(`amberlane-${name}-${month}.csv`).send(csv);
+      response.attachment(`amberlane-${name}-${month}.csv`);
+      // Not waiting for a slow client keeps it from holding a database connection.
+      await exportCsv(dependencies, month, (text) => response.write(text));
+      response.end();
     });
   }
 

@@ -18,11 +18,11 @@ const PROBLEM_MESSAGES: Record<PhotoProblem, string> = {
 export async function addEnrolmentPhoto(
   dependencies: Dependencies,
   driverId: string,
-  photo: Buffer,
+  uploadPath: string,
 ): Promise<EnrolmentPhoto> {
   const { config, database, faceVerifier } = dependencies;
   const driver = await getDriver(dependencies, driverId);
-  const media = await storeMedia(dependencies, driver.id, 'enrolment_photo', photo);
+  const media = await storeMedia(dependencies, driver.id, 'enrolment_photo', uploadPath);
   const problem = await faceVerifier.findPhotoProblem(getMediaPath(config.mediaDirectory, media.id));
   if (problem) throw new ServiceError('invalid_image', { field: 'file', message: PROBLEM_MESSAGES[problem] });
 

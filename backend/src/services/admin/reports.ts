@@ -59,6 +59,8 @@ const EXPENSE_COLUMNS = {
   reviewerComment: 'Office comment',
 };
 
+type WriteText = (text: string) => void;
+
 function formatCsvHeader(columns: Record<string, string>): string {
   // Excel needs the byte order mark to read UTF-8.
   return stringify([Object.values(columns)], { bom: true, quoted_string: true });
@@ -68,9 +70,13 @@ function formatCsvRows(rows: object[], columns: Record<string, string>): string 
   return stringify(rows, { columns, escape_formulas: true, quoted_string: true });
 }
 
-export async function exportHours(dependencies: Dependencies, month: string): Promise<Buffer> {
+export async function exportHours(
+  dependencies: Dependencies,
+  month: string,
+  writeText: WriteText,
+): Promise<void> {
   const reports = await listDriverReports(dependencies, month);
-  return Buffer.from(formatCsvHeader(HOURS_COLUMNS) + formatCsvRows(reports, HOURS_COLUMNS));
+  writeText(formatCsvHeader(HOURS_COLUMNS) + formatCsvRows(reports, HOURS_COLUMNS));
 }
 
 async function formatExpensesOfDate(queryable: Queryable, date: string): Promise<string> {
@@ -90,15 +96,18 @@ async function formatExpensesOfDate(queryable: Queryable, date: string): Promise
   return formatCsvRows(labelledRows, EXPENSE_COLUMNS);
 }
 
-/** Reads one day at a time, because a month of row objects takes many times the memory of its CSV. */
-export function exportExpenses({ database }: Dependencies, month: string): Promise<Buffer> {
+/** Writes one day at a time, because a month of row objects takes many times the memory of its CSV. */
+export function exportExpenses(
+  { database }: Dependencies,
+  month: string,
+  writeText: WriteText,
+): Promise<void> {
   return runTransaction(database, async (transaction) => {
     // One snapshot, so that an expense whose date is edited meanwhile appears exactly once.
     await transaction.execute(sql`set transaction isolation level repeatable read`);
-    const chunks = [Buffer.from(formatCsvHeader(EXPENSE_COLUMNS))];
+    writeText(formatCsvHeader(EXPENSE_COLUMNS));
     for (let date = `${month}-01`; date.startsWith(month); date = addDays(date, 1)) {
-      chunks.push(Buffer.from(await formatExpensesOfDate(transaction, date)));
+      writeText(await formatExpensesOfDate(transaction, date));
     }
-    return Buffer.concat(chunks);
   });
 }

@@ -1,6 +1,6 @@
 import { createPhotoAnalyzer, type PhotoAnalyzer } from './createPhotoAnalyzer';
 import { averageEmbeddings, createEmbedding, type Embedding } from './embeddings';
-import type { Enrolment, FaceVerifier } from './faceVerifier';
+import type { Enrolment, FaceVerifier, FeatureStore } from './faceVerifier';
 import type { PhotoAnalysis } from './faceWorker';
 import { matchFace } from './matchFace';
 
@@ -11,14 +11,25 @@ interface LoadedTemplates {
   failureMessages: string[];
 }
 
-export function createFaceVerifier(analyzer: PhotoAnalyzer = createPhotoAnalyzer()): FaceVerifier {
+export function createFaceVerifier(
+  featureStore: FeatureStore,
+  analyzer: PhotoAnalyzer = createPhotoAnalyzer(),
+): FaceVerifier {
   // The cache is outside the worker, so it survives the worker's replacement.
   const enrolmentAnalysesByPath = new Map<string, Promise<PhotoAnalysis>>();
+
+  async function loadAnalysis(photoPath: string): Promise<PhotoAnalysis> {
+    const features = await featureStore.findFeatures(photoPath);
+    if (features) return { features };
+    const analysis = await analyzer.analyzePhoto(photoPath);
+    if ('features' in analysis) await featureStore.saveFeatures(photoPath, analysis.features);
+    return analysis;
+  }
 
   async function getEnrolmentEmbedding(photoPath: string): Promise<Embedding> {
     let cachedAnalysis = enrolmentAnalysesByPath.get(photoPath);
     if (!cachedAnalysis) {
-      cachedAnalysis = analyzer.analyzePhoto(photoPath);
+      cachedAnalysis = loadAnalysis(photoPath);
       enrolmentAnalysesByPath.set(photoPath, cachedAnalysis);
       // A read error or a worker crash can be transient.
       cachedAnalysis.catch(() => enrolmentAnalysesByPath.delete(photoPath));

@@ -10,7 +10,6 @@ export interface PhotoAnalyzer {
 export function createPhotoAnalyzer(): PhotoAnalyzer {
   const runner = createWorkerRunner<typeof faceWorker>({
     moduleUrl: new URL('./faceWorker.js', import.meta.url),
-    runtime: 'worker_threads',
     taskTimeoutMs: 20_000,
     maxPendingTaskCount: 100,
   });

@@ -6,6 +6,12 @@ export interface Enrolment {
   photoPaths: string[];
 }
 
+/** Keeps the features of enrolment photos across restarts. */
+export interface FeatureStore {
+  findFeatures(photoPath: string): Promise<Float32Array | undefined>;
+  saveFeatures(photoPath: string, features: Float32Array): Promise<void>;
+}
+
 export interface VerificationRequest {
   selfiePath: string;
   claimedDriverId: string;

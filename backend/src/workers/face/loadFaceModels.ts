@@ -51,7 +51,7 @@ async function readModel(fileName: string): Promise<io.ModelArtifacts> {
   return io.getModelArtifactsForJSON(modelJson, readWeights);
 }
 
-/** Loads the models that ship in the @vladmandic/human package. Call it once per thread. */
+/** Loads the models that ship in the @vladmandic/human package. Call it once per process. */
 export async function loadFaceModels(): Promise<FaceModels> {
   // tfjs-core loads models with fetch, which cannot read files.
   io.registerLoadRouter((url) => ({ load: () => readModel(path.basename(String(url))) }));

@@ -18,7 +18,6 @@ export function createReceiptReader({ country }: ReceiptReaderOptions): ReceiptR
     taskTimeoutMs: 30_000,
     maxPendingTaskCount: 4,
     // The OCR library's memory grows with each photo, and only the end of its process releases it.
-    runtime: 'child_process',
     maxTaskCountPerWorker: 25,
     idleTimeoutMs: RECEIPT_WORKER_IDLE_TIMEOUT_MS,
     environment: { ORT_DISABLE_TELEMETRY: '1' },
