@@ -65,7 +65,7 @@ export function createAccount(
     talk: createTalkService(core),
     tracker: createTracker(core),
   };
-  const backgroundDelivery = createBackgroundDelivery(context, features);
+  const backgroundDelivery = createBackgroundDelivery(core, features);
 
   // Restored in this order: the outbox precedes the cache, so that a session with a pending End duty
   // never appears open.

@@ -21,19 +21,12 @@ export interface Services {
   sendUnsentData(): Promise<void>;
 }
 
-// A headless launch has no socket or foreground service, and gets only a few positions an hour.
-const HEADLESS_REMINDER = {
-  title: 'Open Amberlane',
-  body: 'Your phone closed the app while you are on duty. Open it to get trips and hear Talk.',
-};
-
 /** Starts no socket, timer or storage access, so it is safe to call in a headless launch. */
 export function createServices(adapters: Adapters, { apiUrl }: ServicesConfig): Services {
   const clock = createClock(adapters.keyValueStore);
   const connection = createStore<ConnectionState>(() => ({ isOffline: false }));
   const auth = createAuthService(adapters, { apiUrl, clock, connection, fileStore: adapters.fileStore });
   let isStarted = false;
-  let hasReminded = false;
 
   function startAccount(state: AuthState): void {
     if (state.status === 'signed_in') state.account.start();
@@ -57,13 +50,7 @@ export function createServices(adapters: Adapters, { apiUrl }: ServicesConfig): 
       if (state.status === 'signed_out') await adapters.locationProvider.stopUpdates();
       if (state.status !== 'signed_in') return;
       await state.account.tracker.handlePositions(positions);
-      if (isStarted) return;
-      // A headless launch has no retry timer, so each location event is a retry.
-      await state.account.outbox.drain().catch(() => undefined);
-      if (!hasReminded && !adapters.appLifecycle.isActive() && state.account.duty.store.getState().session) {
-        hasReminded = true;
-        await adapters.notifier.setReminder(HEADLESS_REMINDER);
-      }
+      if (!isStarted) await state.account.backgroundDelivery.handleHeadlessEvent();
     },
     async sendUnsentData() {
       const state = await auth.restore();

@@ -44,12 +44,44 @@ describe('an offline End duty on a phone that is then locked', () => {
   });
 });
 
-it('asks the driver to open the app after process death on duty', async () => {
-  const phone = await startTestPhone(server, (await server.createOnDutyDriver()).login);
-  phone.adapters.appLifecycle.setActive(false);
-  await phone.restart({ isHeadless: true });
+describe('after process death on duty', () => {
+  async function createHeadlessPhone() {
+    const phone = await startTestPhone(server, (await server.createOnDutyDriver()).login);
+    phone.adapters.appLifecycle.setActive(false);
+    await phone.restart({ isHeadless: true });
+    await phone.adapters.locationProvider.deliverPositions([{}]);
+    return phone;
+  }
 
-  await phone.adapters.locationProvider.deliverPositions([{}]);
+  it('a reminder asks the driver to open the app', async () => {
+    const phone = await createHeadlessPhone();
 
-  expect(phone.adapters.notifier.getReminder()?.title).toBe('Open Amberlane');
+    expect(phone.adapters.notifier.getReminder()?.title).toBe('Open Amberlane');
+  });
+
+  it('the periodic task keeps the reminder', async () => {
+    const phone = await createHeadlessPhone();
+
+    await phone.services.sendUnsentData();
+
+    expect(phone.adapters.notifier.getReminder()?.title).toBe('Open Amberlane');
+  });
+
+  it('a dismissed reminder does not return with the next position', async () => {
+    const phone = await createHeadlessPhone();
+    await phone.adapters.notifier.setReminder(null);
+
+    await phone.adapters.locationProvider.deliverPositions([{}]);
+
+    expect(phone.adapters.notifier.getReminder()).toBeNull();
+  });
+
+  it('opening the app removes the reminder', async () => {
+    const phone = await createHeadlessPhone();
+
+    phone.adapters.appLifecycle.setActive(true);
+    await phone.services.start();
+
+    await waitUntil(() => expect(phone.adapters.notifier.getReminder()).toBeNull());
+  });
 });
