@@ -2,7 +2,7 @@
 import { expect, it } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeAdapters } from '../support/fakes/createFakeAdapters';
-import { openTab, pressButton, renderApp, server } from '../support/renderApp';
+import { openTab, pressButton, pressDigits, renderApp, server } from '../support/renderApp';
 
 async function renderTalk(adapters = createFakeAdapters()) {
   const app = await renderApp({ login: (await server.createOnDutyDriver()).login, adapters });
@@ -60,6 +60,24 @@ it('sends a failed clip through Retry', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: /^Play clip from You/ })).toBeOnTheScreen();
+});
+
+it('warns about an unsent clip at sign-out', async () => {
+  const { adapters, setNetworkMode } = await renderTalk();
+  adapters.audioRecorder.setDurationMs(2000);
+  await setNetworkMode('server_error');
+  await recordWithScreenReader();
+  await screen.findByText('Not sent');
+  await openTab('Home');
+  await pressButton('End duty');
+  await pressDigits('1085');
+  await pressButton('End duty');
+  await pressButton('Done');
+  await openTab('Profile');
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^Not sent yet: .*1 clip/)).toBeOnTheScreen();
 });
 
 it('disables the talk button while disconnected', async () => {

@@ -36,7 +36,7 @@ function getDialogContent(unsentSummary: string | null): { icon: IconName; title
   return {
     icon: 'cloud-offline',
     title: 'Sign out with unsent changes?',
-    message: `Not sent yet: ${unsentSummary}. Everything stays on this phone and is sent when you sign in here again.`,
+    message: `Not sent yet: ${unsentSummary}. Everything stays on this phone, ready to send when you sign in here again.`,
   };
 }
 
