@@ -6,7 +6,7 @@ import {
 import pLimit from 'p-limit';
 import type { Dependencies } from '../dependencies';
 import { parseInput, ServiceError, toServiceError } from '../services/serviceError';
-import { findAccountByToken } from '../services/tokens';
+import { findAccountByToken, getRemainingValidityMs } from '../services/tokens';
 import { sendVoiceClip } from '../services/voiceClips';
 import type { AccountSocket } from './socketTypes';
 
@@ -25,6 +25,14 @@ export async function authenticateSocket(
     // The phone signs out on SOCKET_UNAUTHORIZED_MESSAGE, so an outage needs a different message.
     return new Error(toServiceError(error, dependencies.logger).code);
   }
+}
+
+/** An open socket receives clips without any further check of its token. */
+export function disconnectOnTokenExpiry(socket: AccountSocket): void {
+  const remainingMs = getRemainingValidityMs(socket.data.token);
+  if (remainingMs === undefined) return;
+  const timer = setTimeout(() => socket.disconnect(true), remainingMs);
+  socket.on('disconnect', () => clearTimeout(timer));
 }
 
 async function handleClipSend(

@@ -5,7 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { ChangeListener } from './changeListener';
 import { ChangeRelay } from './changeRelay';
 import { publishOfficePresence } from './presence';
-import { authenticateSocket, registerClientEvents } from './socketHandlers';
+import { authenticateSocket, disconnectOnTokenExpiry, registerClientEvents } from './socketHandlers';
 import { DISPATCHER_ROOM, type SocketServer } from './socketTypes';
 
 /** Audio travels over HTTP, so a socket message holds only a token or a few ids. */
@@ -74,6 +74,7 @@ export async function attachRealtime(
       updateOfficePresence();
       socket.on('disconnect', updateOfficePresence);
     }
+    disconnectOnTokenExpiry(socket);
     registerClientEvents(dependencies, socket);
     enqueueTask(() => relay.initializeSocket(socket));
   });

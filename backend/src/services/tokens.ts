@@ -32,6 +32,12 @@ export function issueToken(
   return jwt.sign(claims, config.jwtKey, EXPIRY_OPTIONS[role]);
 }
 
+/** Undefined for a token without an expiry. The caller has verified `token`. */
+export function getRemainingValidityMs(token: string): number | undefined {
+  const expirySeconds = jwt.decode(token, { json: true })?.exp;
+  return expirySeconds === undefined ? undefined : expirySeconds * 1000 - Date.now();
+}
+
 function verifyClaims(config: Config, token: string): Claims | undefined {
   try {
     return claimsSchema.parse(jwt.verify(token, config.jwtKey, { algorithms: ['HS256'] }));

@@ -1,4 +1,5 @@
 import { OFFICE_MEMBER_ID, SOCKET_UNAUTHORIZED_MESSAGE } from '@amberlane/contracts';
+import jwt from 'jsonwebtoken';
 import { afterAll, describe, expect, it } from 'vitest';
 import { connectSocket, type SocketClient } from '../support/socketClient';
 import { startTestServer } from '../support/testServer';
@@ -51,6 +52,16 @@ describe('an open socket', () => {
     const { disconnectReason } = await connectSocket(server.url, token);
 
     await server.updateDispatcher(dispatcher.id, { active: false });
+
+    expect(await disconnectReason).toBe('io server disconnect');
+  });
+
+  it("closes when its dispatcher's token expires", async () => {
+    const { dispatcher } = await server.createSignedInDispatcher();
+    const claims = { sub: dispatcher.id, role: 'dispatcher', version: dispatcher.tokenVersion };
+    const token = jwt.sign(claims, server.config.jwtKey, { expiresIn: '3s' });
+
+    const { disconnectReason } = await connectSocket(server.url, token);
 
     expect(await disconnectReason).toBe('io server disconnect');
   });
