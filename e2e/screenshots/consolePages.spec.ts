@@ -23,7 +23,7 @@ test('Today', async ({ admin, office }) => {
 test('alerts', async ({ admin, office }) => {
   await seedAlerts(office);
   await admin.signIn();
-  await admin.getButton('Show 3 more').click();
+  await admin.getButton('Show 4 more').click();
   await admin.captureScreen('today-alerts');
   await captureDialog(admin, 'Unlock', 'trip-unlock');
   await captureDialog(admin, 'Review selfie', 'face-check');

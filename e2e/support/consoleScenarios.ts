@@ -21,6 +21,8 @@ export async function seedAlerts(office: Office) {
   const { rashid, joseph, anil } = await seedSalon(office);
   await office.createTrip({ driverId: joseph, codeAttempts: MAX_CODE_ATTEMPT_COUNT });
   await office.createTrip({ driverId: anil, scheduledAt: getMinutesAgo(25), passengerName: 'Hana Aziz' });
+  const disabledDriver = await office.createDriver({ fullName: 'Tariq Noor', active: false });
+  await office.createTrip({ driverId: disabledDriver.id, scheduledAt: getMinutesAgo(-24 * 60) });
 
   const [photo] = await office.runSql('select media_file_id from enrolment_photos where driver_id = $1', [
     rashid,

@@ -5,15 +5,18 @@ test('each alert is cleared by its own fix', async ({ admin, office, page }) => 
   await seedAlerts(office);
   await admin.signIn();
   const alertList = page.getByRole('list', { name: 'Needs attention' });
-  await admin.getButton('Show 3 more').click();
+  await admin.getButton('Show 4 more').click();
 
   for (const name of ['Unlock', 'Review selfie', 'Settle', 'End duty']) {
     await alertList.getByRole('button', { name }).click();
     await admin.submitDialog({ Reason: 'Spoke to the driver' });
   }
-  await admin.getButton('Reassign').click();
-  await admin.getField('New driver').selectOption({ index: 1 });
-  await admin.submitDialog({ Reason: 'Running late' });
+  for (const alertText of ['min late', 'needs another driver']) {
+    const alert = alertList.getByRole('listitem').filter({ hasText: alertText });
+    await alert.getByRole('button', { name: 'Reassign' }).click();
+    await admin.getField('New driver').selectOption({ index: 1 });
+    await admin.submitDialog({ Reason: 'Driver not available' });
+  }
   await admin.getButton('Change time').click();
   await admin.submitDialog({ Time: '18:00' });
   await admin.getButton('Update').click();

@@ -1,4 +1,4 @@
-import { addDays, HOUR_MS, MINUTE_MS } from '@amberlane/contracts';
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS } from '@amberlane/contracts';
 import type { Alert } from '@amberlane/contracts/admin';
 import { afterAll, describe, expect, it } from 'vitest';
 import { getSalonToday } from '../support/testSalon';
@@ -54,6 +54,18 @@ describe('alerts', () => {
     [[], 'a pickup 2 minutes ago', { scheduledAt: getPastTime(2 * MINUTE_MS) }],
   ])('lists %j for a trip with %s', async (expectedAlerts, _description, values) => {
     const driver = await server.createDriver();
+
+    await server.createTrip({ driverId: driver.id, ...values });
+
+    expect(await getAlerts(driver.id)).toMatchObject(expectedAlerts);
+  });
+
+  it.each([
+    [[{ type: 'disabled_driver_trip' }], 'next week', { scheduledAt: getPastTime(-7 * DAY_MS) }],
+    [[{ type: 'disabled_driver_trip' }], 'late', { scheduledAt: getPastTime(11 * MINUTE_MS) }],
+    [[], 'cancelled', { status: 'cancelled' as const }],
+  ])("lists %j for a disabled driver's trip that is %s", async (expectedAlerts, _description, values) => {
+    const driver = await server.createDriver({ active: false });
 
     await server.createTrip({ driverId: driver.id, ...values });
 

@@ -32,7 +32,7 @@ export const CONFLICT_OUTCOMES = [
 export type ConflictOutcome = (typeof CONFLICT_OUTCOMES)[number];
 
 type AlertDetails =
-  | { type: 'locked_trip' | 'late_pickup'; trip: AdminTrip }
+  | { type: 'locked_trip' | 'late_pickup' | 'disabled_driver_trip'; trip: AdminTrip }
   | {
       type: 'offline_conflict';
       trip: AdminTrip;

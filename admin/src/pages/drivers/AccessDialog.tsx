@@ -8,7 +8,7 @@ export function AccessDialog({ driver }: { driver: AdminDriver }): ReactElement 
   return driver.active ? (
     <OverrideDialog
       title={`Disable ${driver.fullName}?`}
-      description="The phone is signed out at once and an open duty ends. Their trips stay assigned, so reassign them."
+      description="The phone is signed out at once and an open duty ends. Today then lists their trips for you to reassign."
       submitLabel="Disable driver"
       successMessage="Driver disabled"
       isDestructive

@@ -7,7 +7,17 @@ import {
   getFirstName,
 } from '@amberlane/contracts';
 import type { AdminTrip, Alert } from '@amberlane/contracts/admin';
-import { ChevronDown, ChevronUp, ClockAlert, Hourglass, IdCard, Lock, ScanFace, WifiOff } from 'lucide-react';
+import {
+  ChevronDown,
+  ChevronUp,
+  ClockAlert,
+  Hourglass,
+  IdCard,
+  Lock,
+  ScanFace,
+  UserRoundX,
+  WifiOff,
+} from 'lucide-react';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Link } from 'react-router';
 import { Button } from '../../components/Button';
@@ -33,7 +43,7 @@ function TripLink({ trip, children }: { trip: AdminTrip; children: ReactNode }):
 }
 
 function AlertRow({ alert }: { alert: Alert }): ReactElement {
-  const { nowMs, today, formatTime } = useClock();
+  const { nowMs, today, formatTime, formatRelativeTime } = useClock();
   const name = getFirstName(alert.driverName);
 
   switch (alert.type) {
@@ -85,6 +95,20 @@ function AlertRow({ alert }: { alert: Alert }): ReactElement {
           </TripLink>{' '}
           <strong>is {formatDuration(nowMs - Date.parse(alert.trip.scheduledAt))} late</strong> for{' '}
           {alert.trip.passengerName}.
+        </Notice>
+      );
+    case 'disabled_driver_trip':
+      return (
+        <Notice
+          role="listitem"
+          tone="warning"
+          icon={UserRoundX}
+          actions={<DialogButton dialog={<ReassignDialog trip={alert.trip} />}>Reassign</DialogButton>}
+        >
+          <TripLink trip={alert.trip}>
+            {name}'s trip ({formatRelativeTime(alert.trip.scheduledAt)})
+          </TripLink>{' '}
+          <strong>needs another driver</strong>, because the account is disabled.
         </Notice>
       );
     case 'offline_conflict':

@@ -39,7 +39,7 @@ function getPastTime(ageMs: number): Date {
   return new Date(Date.now() - ageMs);
 }
 
-function toTripAlert(type: 'locked_trip' | 'late_pickup', trip: AdminTrip): Alert {
+function toTripAlert(type: 'locked_trip' | 'late_pickup' | 'disabled_driver_trip', trip: AdminTrip): Alert {
   return { type, trip, id: trip.id, driverId: trip.driverId, driverName: trip.driverName };
 }
 
@@ -57,11 +57,21 @@ async function listLatePickups(database: Database, timeZone: string): Promise<Al
     database,
     and(
       eq(trips.status, 'assigned'),
+      eq(drivers.active, true),
       lt(trips.codeAttempts, MAX_CODE_ATTEMPT_COUNT),
       between(trips.scheduledAt, overdueStart, getPastTime(LATE_PICKUP_DELAY_MS)),
     ),
   );
   return lateTrips.map((trip) => toTripAlert('late_pickup', trip));
+}
+
+async function listDisabledDriverTrips(database: Database, timeZone: string): Promise<Alert[]> {
+  const { overdueStart } = getTodayWindow(Date.now(), timeZone);
+  const disabledDriverTrips = await selectTrips(
+    database,
+    and(eq(trips.status, 'assigned'), eq(drivers.active, false), gte(trips.scheduledAt, overdueStart)),
+  );
+  return disabledDriverTrips.map((trip) => toTripAlert('disabled_driver_trip', trip));
 }
 
 async function listFailedFaceChecks(database: Database): Promise<Alert[]> {
@@ -171,6 +181,7 @@ export async function listAlerts(database: Database, timeZone: string): Promise<
     listLockedTrips(database),
     listFailedFaceChecks(database),
     listLatePickups(database, timeZone),
+    listDisabledDriverTrips(database, timeZone),
     listOfflineConflicts(database),
     listLongDuties(database),
     listExpiringDocuments(database, timeZone),
