@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies';
 import {
   type BreakPeriodRow,
   breakPeriods,
+  type DriverRow,
   drivers,
   type DutySessionRow,
   dutySessions,
@@ -81,6 +82,15 @@ export async function getSession(queryable: Queryable, sessionId: string): Promi
   return requireFound(await queryable.query.dutySessions.findFirst({ where, with: SESSION_RELATIONS }));
 }
 
+export async function lockDriver(transaction: Queryable, driverId: string): Promise<DriverRow> {
+  const [driver] = await transaction
+    .select()
+    .from(drivers)
+    .where(eq(drivers.id, driverId))
+    .for('no key update');
+  return requireFound(driver);
+}
+
 /** Runs `operation` with the driver's row locked, which serializes that driver's duty and trip writes. */
 export function runDriverTransaction<Result>(
   database: Database,
@@ -88,13 +98,9 @@ export function runDriverTransaction<Result>(
   operation: (transaction: Queryable) => Promise<Result>,
 ): Promise<Result> {
   return runTransaction(database, async (transaction) => {
-    const [driver] = await transaction
-      .select({ active: drivers.active })
-      .from(drivers)
-      .where(eq(drivers.id, driverId))
-      .for('no key update');
+    const driver = await lockDriver(transaction, driverId);
     // The office may have disabled the account while this request waited for the lock.
-    if (!driver?.active) throw new ServiceError('unauthorized');
+    if (!driver.active) throw new ServiceError('unauthorized');
     return operation(transaction);
   });
 }

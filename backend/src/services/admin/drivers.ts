@@ -10,20 +10,12 @@ import { getFirstRow, type Queryable, runTransaction } from '../../config/databa
 import type { Dependencies } from '../../dependencies';
 import { documents, type DriverRow, drivers, driverVehicles, enrolmentPhotos, vehicles } from '../../models';
 import { cleanIdentifier, parsePhoneNumber } from '../auth';
+import { lockDriver } from '../dutySessions';
 import { toMediaUrl } from '../mediaStorage';
 import { hashPassword } from '../passwords';
 import { toDriver } from '../profile';
 import { createFieldError, requireFound } from '../serviceError';
 import { type OverrideContext, runOverride } from './overrides';
-
-export async function lockDriver(transaction: Queryable, driverId: string): Promise<DriverRow> {
-  const [driver] = await transaction
-    .select()
-    .from(drivers)
-    .where(eq(drivers.id, driverId))
-    .for('no key update');
-  return requireFound(driver);
-}
 
 /** Returns every driver, active ones first, or the one with `driverId`. */
 export async function listDrivers({ database }: Dependencies, driverId?: string): Promise<AdminDriver[]> {

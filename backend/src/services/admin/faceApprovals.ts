@@ -2,8 +2,8 @@ import { formatDateTime } from '@amberlane/contracts';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
 import { faceChecks } from '../../models';
+import { lockDriver } from '../dutySessions';
 import { createConflictError, requireFound } from '../serviceError';
-import { lockDriver } from './drivers';
 import { type OverrideContext, runOverride } from './overrides';
 
 export function approveFaceCheck(

@@ -9,10 +9,9 @@ import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import type { Queryable } from '../../config/database';
 import type { Dependencies } from '../../dependencies';
 import { dutySessions, vehicles } from '../../models';
-import { getSession, lockSession, type SessionRecord } from '../dutySessions';
+import { getSession, lockDriver, lockSession, type SessionRecord } from '../dutySessions';
 import { createConflictError, createFieldError, requireFound, ServiceError } from '../serviceError';
 import { hasTripInProgress } from '../trips';
-import { lockDriver } from './drivers';
 import { type OverrideContext, runOverride } from './overrides';
 
 type Readings = Pick<SessionRecord, 'startOdometerKm' | 'endOdometerKm'>;
