@@ -21,14 +21,15 @@ import {
 import { addEnrolmentPhoto, deleteEnrolmentPhoto } from '../../services/admin/enrolmentPhotos';
 import { toSinglePage } from '../../services/pagination';
 import { parseInput } from '../../services/serviceError';
-import { createOverrideHandler } from './handlers';
+import { createLargeReadHandler, createOverrideHandler } from './handlers';
 
 export function createDriverRouter(dependencies: Dependencies): Router {
   const router = Router();
 
-  router.get('/drivers', async (_request, response) => {
-    response.json(toSinglePage(await listDrivers(dependencies)));
-  });
+  router.get(
+    '/drivers',
+    createLargeReadHandler(async () => toSinglePage(await listDrivers(dependencies))),
+  );
 
   router.post('/drivers', async (request, response) => {
     const body = parseInput(createDriverRequestSchema, request.body);

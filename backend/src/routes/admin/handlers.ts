@@ -1,8 +1,23 @@
-import type { RequestHandler } from 'express';
+import type { Request, RequestHandler } from 'express';
+import pLimit from 'p-limit';
 import type { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { parseIdParameter } from '../../middleware/requestParsing';
 import { parseInput } from '../../services/serviceError';
+
+const limitLargeReads = pLimit(3);
+
+/**
+ * Queues a read that returns a row for every driver or position, which bounds the memory of a burst.
+ * The task sends the response itself: a promise that waited in the queue is in V8's old generation, where it
+ * would keep a result until the next full collection.
+ */
+export function createLargeReadHandler(readResult: (request: Request) => Promise<object>): RequestHandler {
+  return (request, response) =>
+    limitLargeReads(async () => {
+      response.json(await readResult(request));
+    });
+}
 
 type ApplyOverride<Body> = (
   dependencies: Dependencies,

@@ -11,18 +11,22 @@ import { correctSessionOdometer, endSession } from '../../services/admin/session
 import { getTodayOverview } from '../../services/admin/today';
 import { getTrack } from '../../services/admin/tracks';
 import { toSinglePage } from '../../services/pagination';
-import { createOverrideHandler } from './handlers';
+import { createLargeReadHandler, createOverrideHandler } from './handlers';
 
 export function createTodayRouter(dependencies: Dependencies): Router {
   const router = Router();
 
-  router.get('/today', async (_request, response) => {
-    response.json(await getTodayOverview(dependencies));
-  });
+  router.get(
+    '/today',
+    createLargeReadHandler(() => getTodayOverview(dependencies)),
+  );
 
-  router.get('/sessions/:id/track', async (request, response) => {
-    response.json(toSinglePage(await getTrack(dependencies, parseIdParameter(request))));
-  });
+  router.get(
+    '/sessions/:id/track',
+    createLargeReadHandler(async (request) =>
+      toSinglePage(await getTrack(dependencies, parseIdParameter(request))),
+    ),
+  );
 
   router.post('/sessions/:id/end', createOverrideHandler(dependencies, endSessionRequestSchema, endSession));
   router.post(
