@@ -1,4 +1,6 @@
 import { afterAll, expect, it } from 'vitest';
+import { runConcurrently } from '../support/concurrency';
+import { runDuringTransaction, waitForBlockedQueries } from '../support/locks';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -67,4 +69,18 @@ it.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)'])('exports the note %s as text', asy
   const { content } = await office.get('/admin/api/reports/bills.csv?month=2026-06');
 
   expect(content.toString()).toContain(`,"'${note}",`);
+});
+
+it('serves a driver while more exports wait than the pool has connections', async () => {
+  const { client } = await server.createOffDutyDriver();
+
+  const { exports } = await runDuringTransaction(server, 'lock expenses', async () => {
+    const exports = runConcurrently(20, () => office.get('/admin/api/reports/bills.csv?month=2027-01'));
+    await waitForBlockedQueries(server, 2);
+    await client.get('/profile');
+    return { exports };
+  });
+
+  // Had the driver waited for a connection, the first exports would have reached their lock timeout.
+  expect((await exports).map(({ status }) => status)).toEqual(Array(20).fill(200));
 });

@@ -1,11 +1,15 @@
 import { statsQuerySchema } from '@amberlane/contracts';
 import { Router } from 'express';
+import pLimit from 'p-limit';
 import type { Dependencies } from '../../dependencies';
 import { exportExpenses, exportHours, listDriverReports } from '../../services/admin/reports';
 import { toSinglePage } from '../../services/pagination';
 import { parseInput } from '../../services/serviceError';
 
 const CSV_EXPORTS = { hours: exportHours, bills: exportExpenses };
+
+// An export holds a database connection throughout, so a burst of them would leave none for drivers.
+const limitExports = pLimit(2);
 
 export function createReportRouter(dependencies: Dependencies): Router {
   const router = Router();
@@ -20,7 +24,7 @@ export function createReportRouter(dependencies: Dependencies): Router {
       const { month } = parseInput(statsQuerySchema, request.query);
       response.attachment(`amberlane-${name}-${month}.csv`);
       // Not waiting for a slow client keeps it from holding a database connection.
-      await exportCsv(dependencies, month, (text) => response.write(text));
+      await limitExports(() => exportCsv(dependencies, month, (text) => response.write(text)));
       response.end();
     });
   }
