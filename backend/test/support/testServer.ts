@@ -10,7 +10,7 @@ import { parseConfig } from '../../src/config/environment';
 import { createLogger } from '../../src/config/logger';
 import { closeDependencies } from '../../src/dependencies';
 import { startHttpServer } from '../../src/httpServer';
-import { createPhotoNormalizer } from '../../src/workers/photo/createPhotoNormalizer';
+import { normalizePhoto } from '../../src/workers/photo/photoWorker';
 import { createApiClient } from './apiClient';
 import { createFactories } from './factories';
 import { createFakeFaceVerifier } from './fakeFaceVerifier';
@@ -40,7 +40,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     database: createDatabase(config.databaseUrl, logger),
     logger,
     faceVerifier: createFakeFaceVerifier(),
-    photoNormalizer: createPhotoNormalizer(),
+    // In this process, because a child process of Playwright or Jest cannot load TypeScript.
+    photoNormalizer: { normalizePhoto, close: async () => undefined },
     receiptReader: createFakeReceiptReader(),
   };
   const app = express().use([...middleware, createApp(dependencies)]);
