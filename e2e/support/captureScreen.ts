@@ -9,8 +9,10 @@ async function waitUntilPainted(page: Page) {
     await Promise.allSettled(
       [...document.images].filter((image) => image.checkVisibility()).map((image) => image.decode()),
     );
-    // The first frame delivers the color scheme change, and the second follows React's render.
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    // The next frame delivers the color scheme change, and the page is idle once React has rendered it.
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+    await new Promise(requestAnimationFrame);
   });
 }
 

@@ -35,9 +35,10 @@ export function TripList({ date, driverId }: { date: string; driverId?: string }
             <bdi>{trip.passengerName}</bdi>
             {trip.passengerCount > 1 && ` +${trip.passengerCount - 1}`}
           </Link>
-          <p className="line-clamp-3 text-caption text-muted md:hidden">
-            {formatRoute(trip)} · {trip.driverName}
-          </p>
+          <div className="text-caption text-muted md:hidden">
+            <p className="line-clamp-2">{formatRoute(trip)}</p>
+            <p className="line-clamp-1 break-all">Driver: {trip.driverName}</p>
+          </div>
         </>
       ),
     },
