@@ -1,7 +1,7 @@
 import { type Coordinates, getDistanceM } from '@amberlane/contracts';
 
 export const POINT_INTERVAL_MS = 30_000;
-export const POINT_DISTANCE_M = 100;
+const POINT_DISTANCE_M = 100;
 
 export interface TrackPoint extends Coordinates {
   accuracyM: number;

@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '../../../src/adapters/keyValueStore';
 
 export const MAX_STORE_BYTES = 6 * 1024 * 1024;
-export const MAX_VALUE_BYTES = 2 * 1024 * 1024;
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
 /** Rejects a write that exceeds the limits of AsyncStorage on Android. */
 export function createFakeKeyValueStore() {
