@@ -40,11 +40,11 @@ export function HomeScreen(): ReactElement {
             <>
               <NextTripCard todayTrips={trips} />
               {tripInProgress && <TripActions trip={tripInProgress} />}
-              <DocumentNotices />
               <SummaryTiles todayTrips={trips} />
             </>
           )}
         </ResourceView>
+        <DocumentNotices />
       </ScreenBody>
       <DutyPanel />
     </Screen>
