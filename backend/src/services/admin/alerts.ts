@@ -51,8 +51,7 @@ async function listLockedTrips(database: Database): Promise<Alert[]> {
   return lockedTrips.map((trip) => toTripAlert('locked_trip', trip));
 }
 
-async function listLatePickups(database: Database, timeZone: string): Promise<Alert[]> {
-  const { overdueStart } = getTodayWindow(Date.now(), timeZone);
+async function listLatePickups(database: Database, overdueStart: Date): Promise<Alert[]> {
   const lateTrips = await selectTrips(
     database,
     and(
@@ -65,8 +64,7 @@ async function listLatePickups(database: Database, timeZone: string): Promise<Al
   return lateTrips.map((trip) => toTripAlert('late_pickup', trip));
 }
 
-async function listDisabledDriverTrips(database: Database, timeZone: string): Promise<Alert[]> {
-  const { overdueStart } = getTodayWindow(Date.now(), timeZone);
+async function listDisabledDriverTrips(database: Database, overdueStart: Date): Promise<Alert[]> {
   const disabledDriverTrips = await selectTrips(
     database,
     and(eq(trips.status, 'assigned'), eq(drivers.active, false), gte(trips.scheduledAt, overdueStart)),
@@ -177,11 +175,12 @@ async function listExpiringDocuments(database: Database, timeZone: string): Prom
 }
 
 export async function listAlerts(database: Database, timeZone: string): Promise<Alert[]> {
+  const { overdueStart } = getTodayWindow(Date.now(), timeZone);
   const alertLists = await Promise.all([
     listLockedTrips(database),
     listFailedFaceChecks(database),
-    listLatePickups(database, timeZone),
-    listDisabledDriverTrips(database, timeZone),
+    listLatePickups(database, overdueStart),
+    listDisabledDriverTrips(database, overdueStart),
     listOfflineConflicts(database),
     listLongDuties(database),
     listExpiringDocuments(database, timeZone),
