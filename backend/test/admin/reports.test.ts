@@ -74,13 +74,13 @@ it.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)'])('exports the note %s as text', asy
 it('serves a driver while more exports wait than the pool has connections', async () => {
   const { client } = await server.createOffDutyDriver();
 
-  const { exports } = await runDuringTransaction(server, 'lock expenses', async () => {
+  const { exports, profile } = await runDuringTransaction(server, 'lock expenses', async () => {
     const exports = runConcurrently(20, () => office.get('/admin/api/reports/bills.csv?month=2027-01'));
     await waitForBlockedQueries(server, 2);
-    await client.get('/profile');
-    return { exports };
+    return { exports, profile: await client.get('/profile') };
   });
 
+  expect(profile.status).toBe(200);
   // Had the driver waited for a connection, the first exports would have reached their lock timeout.
   expect((await exports).map(({ status }) => status)).toEqual(Array(20).fill(200));
 });

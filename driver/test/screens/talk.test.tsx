@@ -24,6 +24,15 @@ async function recordWithScreenReader() {
   await activateTalkButton('Send recording');
 }
 
+async function renderTalkWithUnsentClip() {
+  const { adapters, setNetworkMode } = await renderTalk();
+  adapters.audioRecorder.setDurationMs(2000);
+  await setNetworkMode('server_error');
+  await recordWithScreenReader();
+  await screen.findByText('Not sent');
+  return { setNetworkMode };
+}
+
 it('is closed to a driver who is off duty', async () => {
   await renderApp(await server.createOffDutyDriver());
 
@@ -50,11 +59,7 @@ it('sends a clip through two screen reader activations', async () => {
 });
 
 it('sends a failed clip through Retry', async () => {
-  const { adapters, setNetworkMode } = await renderTalk();
-  adapters.audioRecorder.setDurationMs(2000);
-  await setNetworkMode('server_error');
-  await recordWithScreenReader();
-  await screen.findByText('Not sent');
+  const { setNetworkMode } = await renderTalkWithUnsentClip();
 
   await setNetworkMode('online');
   await pressButton('Retry');
@@ -63,11 +68,7 @@ it('sends a failed clip through Retry', async () => {
 });
 
 it('warns about an unsent clip at sign-out', async () => {
-  const { adapters, setNetworkMode } = await renderTalk();
-  adapters.audioRecorder.setDurationMs(2000);
-  await setNetworkMode('server_error');
-  await recordWithScreenReader();
-  await screen.findByText('Not sent');
+  await renderTalkWithUnsentClip();
   await openTab('Home');
   await pressButton('End duty');
   await pressDigits('1085');
